@@ -1,0 +1,7 @@
+// Dependencies are hoisted and the workspaces are source, so Metro watches the root.
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '../..')]
+});
