@@ -1,0 +1,15 @@
+export {
+  listPacks,
+  type PackEntry,
+  publishPack,
+  withdrawPack
+} from './catalogue/packs';
+export {
+  listTutorials,
+  publishTutorial,
+  type TutorialBundle,
+  withdrawTutorial
+} from './catalogue/tutorials';
+export { buildServer, type ServerOptions } from './server';
+export { readSettings, type Settings } from './settings';
+export { openMemoryStore, openStore, type Store } from './store/store';
