@@ -1,1 +1,3 @@
-export {};
+export * from './curves';
+export type * from './lights';
+export type * from './actions';
