@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DjBeatMaking</string>
+    <string name="app_name">Dj Beat Making</string>
 </resources>
