@@ -1,0 +1,3 @@
+<resources>
+    <color name="screen">@color/stage</color>
+</resources>
