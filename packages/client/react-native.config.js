@@ -1,0 +1,22 @@
+// Firebase fails to build or to start without its config file, so each
+// platform links it only once that file is in place.
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const FIREBASE_FILES = {
+  android: 'android/app/google-services.json',
+  ios: 'ios/GoogleService-Info.plist'
+};
+
+const platforms = Object.fromEntries(
+  Object.entries(FIREBASE_FILES)
+    .filter(([, file]) => !existsSync(path.join(__dirname, file)))
+    .map(([platform]) => [platform, null])
+);
+
+module.exports = {
+  dependencies: {
+    '@react-native-firebase/app': { platforms },
+    '@react-native-firebase/crashlytics': { platforms }
+  }
+};
