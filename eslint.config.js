@@ -17,8 +17,8 @@ const WORKSPACES = ['shared', 'logic', 'client', 'studio', 'backend'];
 
 /** Native libraries that only one module, their door, may import. */
 const DOORS = {
-  '@dr.pogodin/react-native-fs': 'data/files.ts',
-  'react-native-zip-archive': 'data/files.ts',
+  '@dr.pogodin/react-native-fs': 'data/files/**',
+  'react-native-zip-archive': 'data/files/**',
   'react-native-mmkv': 'data/keyValue.ts',
   '@react-native-community/netinfo': 'lib/connection.ts',
   'react-native-config': 'lib/settings.ts'
@@ -98,10 +98,17 @@ module.exports = ts.config(
   layer('backend', ['shared', 'logic']),
   layer('packages/client', ['shared', 'logic'], {
     patterns: [{ regex: '^node:', message: 'A phone has no Node.' }],
-    paths: Object.entries(DOORS).map(([name, door]) => ({
-      name,
-      message: `Go through ${door}.`
-    })),
+    paths: [
+      ...Object.entries(DOORS).map(([name, door]) => ({
+        name,
+        message: `Go through ${door}.`
+      })),
+      {
+        name: 'react-native',
+        importNames: ['Alert', 'Dimensions', 'useWindowDimensions'],
+        message: 'These mislead in the preview: use ask() and useSize().'
+      }
+    ],
     doors: Object.values(DOORS).map((door) => `packages/client/src/${door}`)
   }),
   {
@@ -111,7 +118,11 @@ module.exports = ts.config(
       'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'fetch']
     }
   },
-  { files: ['packages/client/src/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['packages/client/src/**'],
+    ignores: ['**/crashReports*'],
+    rules: { 'no-console': 'error' }
+  },
   {
     // Indexing typed arrays in sample loops: a check per sample buys nothing.
     files: ['packages/studio/src/**'],
