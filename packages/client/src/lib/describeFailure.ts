@@ -1,0 +1,12 @@
+/** Turns anything caught into words for a player, and reports what was not expected. */
+import { t } from '../i18n';
+import { ApiFailure } from './api';
+import { reportError } from './crashReports';
+
+export function describeFailure(error: unknown): string {
+  if (error instanceof ApiFailure && error.kind === 'unreachable') {
+    return t('common.unreachable');
+  }
+  reportError(error);
+  return t('common.failed');
+}
