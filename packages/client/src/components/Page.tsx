@@ -1,0 +1,40 @@
+/** The scrolling body of a screen: clear of the keyboard and the home bar. */
+import type { ReactElement } from 'react';
+import {
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  type ViewStyle
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { READING_WIDTH, SPACE } from '../theme';
+
+/** For the `contentContainerStyle` of a list that stands in place of a `Page`. */
+export function usePageStyle(): ViewStyle[] {
+  const { bottom } = useSafeAreaInsets();
+  return [styles.content, { paddingBottom: bottom + SPACE.lg }];
+}
+
+export function Page(props: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={usePageStyle()}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm
+  }
+});
