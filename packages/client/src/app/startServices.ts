@@ -1,0 +1,13 @@
+/** Everything that runs for the life of the app, started once before the first screen. */
+import { watchConnection } from '../lib/connection';
+import { reportError } from '../lib/crashReports';
+import { refreshQueriesWithApp } from '../lib/queries';
+
+const SERVICES: (() => unknown)[] = [watchConnection, refreshQueriesWithApp];
+
+/** A service that fails is reported, and never keeps the app or the others from starting. */
+export function startServices(): void {
+  for (const start of SERVICES) {
+    new Promise((resolve) => resolve(start())).catch(reportError);
+  }
+}

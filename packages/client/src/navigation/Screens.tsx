@@ -1,0 +1,109 @@
+/** The app's one stack. Playing screens draw their own bar and cannot be swiped away. */
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions
+} from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LatencyScreen } from '../screens/Arcade/LatencyScreen';
+import { LevelScreen } from '../screens/Arcade/LevelScreen';
+import { PackDetailScreen } from '../screens/PackDetail/PackDetailScreen';
+import { PadsScreen } from '../screens/Pads/PadsScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { ReviewScreen } from '../screens/Review/ReviewScreen';
+import { SequencerScreen } from '../screens/Sequencer/SequencerScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { LessonScreen } from '../screens/Tutorials/LessonScreen';
+import { TutorialVideoScreen } from '../screens/Tutorials/TutorialVideoScreen';
+import { PALETTES, useTheme } from '../theme';
+import { navigationRef } from './navigationRef';
+import type { StackRoutes } from './routes';
+import { Stage } from './Stage';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const STAGE_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // iOS 26 takes a swipe from anywhere on the screen as Back.
+  gestureEnabled: false,
+  contentStyle: { backgroundColor: PALETTES.dark.screen }
+};
+
+function useNavigationTheme(): ReactNavigation.Theme {
+  const { colors, scheme } = useTheme();
+  return useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    const { link, screen, card, text, border } = colors;
+    const ours = { primary: link, background: screen, card, text, border };
+    return { ...base, colors: { ...base.colors, ...ours } };
+  }, [colors, scheme]);
+}
+
+export function Screens(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { left, right } = useSafeAreaInsets();
+  const titled = (
+    name: 'Review' | 'Latency' | 'SignIn' | 'Profile' | 'Store'
+  ): NativeStackNavigationOptions => ({ title: t(`common.screens.${name}`) });
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          title: '',
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+          headerStyle: { backgroundColor: colors.screen },
+          contentStyle: { paddingLeft: left, paddingRight: right }
+        }}>
+        <Stack.Screen
+          name='Tabs'
+          component={Tabs}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen name='PackDetail' component={PackDetailScreen} />
+        <Stack.Screen name='TutorialVideo' component={TutorialVideoScreen} />
+        <Stack.Screen
+          name='Review'
+          component={ReviewScreen}
+          options={titled('Review')}
+        />
+        <Stack.Screen
+          name='Latency'
+          component={LatencyScreen}
+          options={titled('Latency')}
+        />
+        <Stack.Screen
+          name='SignIn'
+          component={SignInScreen}
+          options={titled('SignIn')}
+        />
+        <Stack.Screen
+          name='Profile'
+          component={ProfileScreen}
+          options={titled('Profile')}
+        />
+        <Stack.Group
+          screenOptions={STAGE_OPTIONS}
+          screenLayout={({ children }) => <Stage>{children}</Stage>}>
+          <Stack.Screen name='Pads' component={PadsScreen} />
+          <Stack.Screen name='Sequencer' component={SequencerScreen} />
+          <Stack.Screen name='Level' component={LevelScreen} />
+          <Stack.Screen name='Lesson' component={LessonScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

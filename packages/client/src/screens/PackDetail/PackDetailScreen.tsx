@@ -1,0 +1,3 @@
+export function PackDetailScreen(): null {
+  return null;
+}

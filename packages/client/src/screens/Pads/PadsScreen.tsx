@@ -1,0 +1,3 @@
+export function PadsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SequencerScreen(): null {
+  return null;
+}

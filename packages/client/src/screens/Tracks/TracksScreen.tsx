@@ -1,0 +1,3 @@
+export function TracksScreen(): null {
+  return null;
+}
