@@ -79,7 +79,10 @@ function expectNoSecrets(phone) {
   }
 }
 
-beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+let localLog;
+beforeEach(() => {
+  localLog = jest.spyOn(console, 'error').mockImplementation();
+});
 afterEach(() => jest.restoreAllMocks());
 
 describe('with Firebase', () => {
@@ -131,6 +134,6 @@ it.each([
   phone.reportError(error);
   await settled();
 
-  expect(console.error).toHaveBeenCalledWith(error);
+  expect(localLog).toHaveBeenCalledWith(error);
   expect(phone.nonFatals).toEqual([]);
 });
