@@ -9,3 +9,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('@dr.pogodin/react-native-fs', () => require('./src/testing/fakeFs'));
+jest.mock('react-native-zip-archive', () => require('./src/testing/fakeZip'));

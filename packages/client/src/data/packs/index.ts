@@ -1,0 +1,20 @@
+export { useCatalogue } from './catalogue';
+export {
+  cancelDownload,
+  type Download,
+  downloadPack,
+  useDownload
+} from './downloads';
+export type { Edition } from './folders';
+export {
+  holdEdition,
+  type InstalledPack,
+  releaseEdition,
+  removePack,
+  scanPacks,
+  useInstalledPacks
+} from './installed';
+export { type LoadedPreset, loadPreset, PackMissingError } from './loadPreset';
+export { notePresetUsed, useUsedPresetIds } from './usedPresets';
+export { usePack } from './usePack';
+export { formatSize } from './size';
