@@ -10,6 +10,9 @@ export {
   type TutorialBundle,
   withdrawTutorial
 } from './catalogue/tutorials';
+export { seedDemoPosts } from './posts/demo';
+export { listReports, type ReportedPost } from './posts/reports';
+export { removePost } from './posts/removal';
 export { buildServer, type ServerOptions } from './server';
 export { readSettings, type Settings } from './settings';
 export { openMemoryStore, openStore, type Store } from './store/store';

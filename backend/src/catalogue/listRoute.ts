@@ -8,7 +8,7 @@ import { gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
-import { sha256 } from '../store/files';
+import { sha256 } from '../store/keys';
 import type { Store } from '../store/store';
 
 type Encoding = 'gzip' | 'identity';

@@ -5,9 +5,9 @@ import {
   FILE_GRACE_MS,
   mediaUrl,
   releaseFiles,
-  saveCatalogueFile,
-  sha256
+  saveCatalogueFile
 } from '../store/files';
+import { sha256 } from '../store/keys';
 import type { Store } from '../store/store';
 import type { Db } from '../store/tables';
 import { changeCatalogue, type PublishOptions, readListing } from './change';

@@ -1,6 +1,11 @@
 /** Turns every failure into the one error body that the app understands. */
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ERROR_STATUS, type ErrorBody, type ErrorCode } from 'shared';
+import {
+  ERROR_STATUS,
+  type ErrorBody,
+  type ErrorCode,
+  serverIdSchema
+} from 'shared';
 import type { z } from 'zod';
 
 /** A failure that the caller is meant to see. */
@@ -46,4 +51,10 @@ export function sendFailure(
   }
   request.log.error(error);
   send(500, { code: 'server_error', message: 'The backend failed.' });
+}
+
+/** The `:id` of a route. */
+export function idIn(request: FastifyRequest): string {
+  const { id } = request.params as { id: string };
+  return parseInput(serverIdSchema, id, 'not_found');
 }

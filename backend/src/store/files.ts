@@ -5,10 +5,11 @@
  * is written and whenever a row lets go of one, and the sweep removes the file
  * if no row uses it by then. A crash at any point leaves nothing for good.
  */
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { sha256 } from './keys';
 import type { Store } from './store';
 import type { Db } from './tables';
 
@@ -21,13 +22,13 @@ const FILE_COLUMNS = [
   ['packs', 'cover_file'],
   ['packs', 'archive_file'],
   ['packs', 'preview_file'],
-  ['tutorials', 'video_file']
+  ['tutorials', 'video_file'],
+  ['posts', 'video_file'],
+  ['posts', 'thumbnail_file'],
+  ['users', 'avatar_file']
 ] as const;
 
 export const mediaUrl = (file: string): string => `/media/${file}`;
-
-export const sha256 = (data: Uint8Array | string): string =>
-  createHash('sha256').update(data).digest('hex');
 
 /** Books the removal of `files` for `dueAt`. Call it in the transaction that stops using them. */
 export async function releaseFiles(

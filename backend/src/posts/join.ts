@@ -1,0 +1,58 @@
+/**
+ * Makes a post's MP4 in a process of its own, at low priority. Encoding then
+ * never delays a request, and a file that hangs or crashes the parser takes
+ * only that process with it.
+ */
+import { fork } from 'node:child_process';
+import { availableParallelism } from 'node:os';
+import { extname, join } from 'node:path';
+import pLimit from 'p-limit';
+
+import { Refusal } from '../http/refusal';
+
+const TIME_LIMIT_MS = 10 * 60_000;
+
+export interface JoinJob {
+  audioPath: string;
+  videoPath?: string;
+  videoOffsetMs: number;
+  outputPath: string;
+}
+
+export interface Joined {
+  hasVideo: boolean;
+  durationMs: number;
+}
+
+export type JoinAnswer = Joined | Pick<Refusal, 'code' | 'message'>;
+
+/** At least two, so that one long set doesn't hold up every short take. */
+const inTurn = pLimit(Math.max(2, Math.floor(availableParallelism() / 2)));
+
+function runWorker(job: JoinJob): Promise<Joined> {
+  // The worker lies beside this file: as TypeScript in a checkout, bundled in a package.
+  const extension = extname(__filename);
+  const worker = fork(
+    join(__dirname, `joinWorker${extension}`),
+    [JSON.stringify(job)],
+    {
+      cwd: __dirname,
+      execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
+      timeout: TIME_LIMIT_MS,
+      killSignal: 'SIGKILL'
+    }
+  );
+  return new Promise((resolve, reject) => {
+    let answer: JoinAnswer | undefined;
+    worker.on('message', (message: JoinAnswer) => (answer = message));
+    worker.on('error', reject).on('close', (status, signal) => {
+      if (!answer) reject(new Error(`Joining ended with ${signal ?? status}.`));
+      else if ('code' in answer)
+        reject(new Refusal(answer.code, answer.message));
+      else resolve(answer);
+    });
+  });
+}
+
+export const joinMedia = (job: JoinJob): Promise<Joined> =>
+  inTurn(runWorker, job);
