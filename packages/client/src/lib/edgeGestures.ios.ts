@@ -5,6 +5,6 @@
  */
 import { Settings } from 'react-native';
 
-export function deferEdgeGestures(isDeferred: boolean): void {
-  Settings.set({ defersEdgeGestures: isDeferred });
+export function deferEdgeGestures(isPlayingScreen: boolean): void {
+  Settings.set({ defersEdgeGestures: isPlayingScreen });
 }

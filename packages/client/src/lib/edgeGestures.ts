@@ -4,4 +4,4 @@
  * browser has no such swipes.
  */
 
-export function deferEdgeGestures(_isDeferred: boolean): void {}
+export function deferEdgeGestures(_isPlayingScreen: boolean): void {}
