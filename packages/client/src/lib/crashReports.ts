@@ -24,7 +24,6 @@ declare const HermesInternal: {
   }): void;
 };
 
-// eslint-disable-next-line no-console
 let record = (error: unknown): void => console.error(error);
 
 function hasFirebase(): boolean {

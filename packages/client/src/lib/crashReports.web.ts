@@ -7,6 +7,5 @@
 export function startCrashReports(): void {}
 
 export function reportError(error: unknown): void {
-  // eslint-disable-next-line no-console
   console.error(error);
 }
