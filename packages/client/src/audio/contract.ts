@@ -161,6 +161,11 @@ export interface Sound {
    * call it there, before any `await`, when a sound will follow later.
    */
   wake(): void;
+  /**
+   * Call when a video player unmounts: on iOS that ends the audio session under
+   * an open preset, and this takes it back before the next tap.
+   */
+  videoClosed(): void;
 
   /**
    * Closes the open preset and takes the audio session back from any video

@@ -1,6 +1,8 @@
-import type { Sound } from './contract';
+import { createSound } from './createSound';
+import { device } from './device';
 
 export type * from './contract';
 export { DamagedSampleError } from './DamagedSampleError';
 
-export let sound: Sound;
+/** Touches no audio hardware until it is first used. */
+export const sound = createSound(device);

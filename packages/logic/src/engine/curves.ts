@@ -28,6 +28,11 @@ export function slotOf(scene: SceneIndex, pad: number): number {
   return scene * PADS_PER_SCENE + pad;
 }
 
+export function sceneOfSlot(slot: number): SceneIndex {
+  'worklet';
+  return slot < PADS_PER_SCENE ? 0 : 1;
+}
+
 /** Rounded as audio engines round it, so the clock moves exactly as the loops do. */
 export function pitchRate(semitones: number): number {
   'worklet';

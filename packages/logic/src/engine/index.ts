@@ -1,3 +1,22 @@
+export * from './actions';
+export * from './catchUp';
+export * from './chunks';
+export { clockMsAt, playheadAt } from './clock';
+export type { ControlCommand, Controls } from './controls';
+export * from './ControlGlides';
 export * from './curves';
-export type * from './lights';
-export type * from './actions';
+export * from './decide';
+export * from './frames';
+export type { Glide } from './Glide';
+export * from './lights';
+export * from './plan';
+export * from './replay';
+export { MAX_VOICES } from './StageEdit';
+export {
+  createEngineState,
+  isAtRest,
+  slotsToArm,
+  type EngineState,
+  type KitPad
+} from './state';
+export * from './waves';

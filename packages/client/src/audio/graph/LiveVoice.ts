@@ -1,0 +1,66 @@
+/**
+ * A voice on the running context, with a level of its own, from being armed to
+ * being freed. It is freed by the clock: an `onEnded` handler leaks on a phone.
+ */
+import { BLOCK_FRAMES, FADE_FRAMES, type Manner } from 'logic';
+import type {
+  AudioBuffer,
+  AudioNode,
+  BaseAudioContext,
+  GainNode
+} from 'react-native-audio-api';
+
+import { sourceTime } from './time';
+import { Voice } from './Voice';
+
+/** More than a device buffer: room for a late start, and for a stop to be noticed. */
+export const GRACE_FRAMES = 8 * BLOCK_FRAMES;
+
+export class LiveVoice extends Voice {
+  readonly level: GainNode;
+  loops = false;
+  /** The lowest rate that it has been given, which bounds when it plays out. */
+  slowestRate = 1;
+  startFrame = 0;
+  private stopFrame: number | null = null;
+
+  /** Left unconnected, an armed voice costs the audio thread nothing. `slot` is null for a click. */
+  constructor(
+    context: BaseAudioContext,
+    buffer: AudioBuffer,
+    readonly slot: number | null
+  ) {
+    const level = context.createGain();
+    super(context, buffer, level);
+    this.level = level;
+  }
+
+  startInto(destination: AudioNode, frame: number, manner: Manner): void {
+    this.level.connect(destination);
+    this.start(frame, manner);
+    [this.startFrame, this.loops] = [frame, manner.loops];
+  }
+
+  isOver(frame: number): boolean {
+    if (frame >= this.cutFrame + FADE_FRAMES) return true;
+    const lengthFrames = this.buffer.length / this.slowestRate;
+    return !this.loops && frame > this.startFrame + lengthFrames + GRACE_FRAMES;
+  }
+
+  /** Also silences a voice that has yet to start. */
+  stop(frame: number): void {
+    this.source.stop(sourceTime(frame));
+    this.stopFrame = Math.max(frame, this.startFrame);
+  }
+
+  /** A phone finishes a source only by rendering it, and frees only a finished one. */
+  canBeFreed(frame: number): boolean {
+    return this.stopFrame !== null && frame >= this.stopFrame + GRACE_FRAMES;
+  }
+
+  free(): void {
+    this.level.disconnect();
+    // Gives the copy of the sample back without waiting for the garbage collector.
+    this.source.buffer = null;
+  }
+}
