@@ -16,6 +16,26 @@ export interface ToggleProps extends Pick<
   onChange: (isOn: boolean) => void;
 }
 
+export function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.track,
+        isOn
+          ? { backgroundColor: colors.accent, alignItems: 'flex-end' }
+          : { backgroundColor: colors.border }
+      ]}>
+      <View
+        style={[
+          styles.knob,
+          { backgroundColor: isOn ? colors.onAccent : colors.muted }
+        ]}
+      />
+    </View>
+  );
+}
+
 export function Toggle({
   label,
   isOn,
@@ -23,7 +43,6 @@ export function Toggle({
   style,
   ...rest
 }: ToggleProps): ReactElement {
-  const { colors } = useTheme();
   const handlePress = (): void => onChange(!isOn);
   return (
     <Tappable
@@ -36,20 +55,7 @@ export function Toggle({
       <Text variant='strong' style={styles.label}>
         {label}
       </Text>
-      <View
-        style={[
-          styles.track,
-          isOn
-            ? { backgroundColor: colors.accent, alignItems: 'flex-end' }
-            : { backgroundColor: colors.border }
-        ]}>
-        <View
-          style={[
-            styles.knob,
-            { backgroundColor: isOn ? colors.onAccent : colors.muted }
-          ]}
-        />
-      </View>
+      <SwitchTrack isOn={isOn} />
     </Tappable>
   );
 }

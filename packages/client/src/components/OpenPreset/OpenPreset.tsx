@@ -1,0 +1,92 @@
+/** The body of every screen that plays a preset: all its states but the playing one. */
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { type Instrument, sound } from '../../audio';
+import { SPACE, useTheme } from '../../theme';
+import { Loading } from '../EmptyState';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Fill } from '../Row';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { PresetFault } from './PresetFault';
+import { type EffectsOf, useOpenPreset } from './useOpenPreset';
+
+export interface OpenPresetProps {
+  packId: string;
+  presetId: string;
+  /** The effects to open with; neutral without it. */
+  effectsOf?: EffectsOf;
+  children: (instrument: Instrument) => ReactNode;
+}
+
+/** A browser starts sound only once a finger has lifted, so this is a press. */
+function TapToStart({ instrument }: { instrument: Instrument }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isHeld = useSyncExternalStore(
+    (onChange) => instrument.on('status', onChange),
+    () => instrument.status() === 'held'
+  );
+  if (!isHeld) return null;
+  return (
+    <Tappable
+      testID='tap-to-start'
+      onPress={() => sound.wake()}
+      style={[styles.cover, { backgroundColor: colors.scrim }]}>
+      <Icon name='play' size={56} isFilled />
+      <Text variant='heading'>{t('pads.open.tapToStart')}</Text>
+    </Tappable>
+  );
+}
+
+export function OpenPreset({
+  packId,
+  presetId,
+  effectsOf,
+  children
+}: OpenPresetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [opening, reopen] = useOpenPreset(packId, presetId, effectsOf);
+
+  if (opening.kind === 'open') {
+    return (
+      <Fill>
+        {children(opening.instrument)}
+        <TapToStart instrument={opening.instrument} />
+      </Fill>
+    );
+  }
+  return (
+    <SafeAreaView style={styles.waiting}>
+      <IconButton
+        icon='back'
+        tone='text'
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+        style={styles.back}
+      />
+      {opening.kind === 'loading' ? (
+        <Loading />
+      ) : (
+        <PresetFault packId={packId} fault={opening} onRetry={reopen} />
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1 },
+  back: { alignSelf: 'flex-start', marginTop: SPACE.sm },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.md
+  }
+});

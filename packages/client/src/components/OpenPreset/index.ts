@@ -1,0 +1,1 @@
+export { OpenPreset } from './OpenPreset';

@@ -1,0 +1,95 @@
+/** A fader's level: a band from its origin to its value, a needle and the step marks. */
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle
+} from 'react-native-reanimated';
+
+import { RADIUS, SPACE, useTheme } from '../../theme';
+import type { FaderRange } from './swipe';
+
+const NEEDLE_PT = 4;
+const EDGE_PT = SPACE.sm;
+/** More steps than this are too close together to mark. */
+const MOST_MARKS = 25;
+
+export interface FaderTrackProps {
+  position: SharedValue<number>;
+  range: FaderRange;
+  /** The value that the band grows from. */
+  origin: number;
+  width: number;
+}
+
+export const FaderTrack = memo(function FaderTrack({
+  position,
+  range: { min, max, neutral },
+  origin,
+  width
+}: FaderTrackProps): ReactElement {
+  const { colors } = useTheme();
+  const xOf = (value: number): number => {
+    'worklet';
+    return EDGE_PT + ((value - min) / (max - min)) * (width - 2 * EDGE_PT);
+  };
+  const originX = origin === min ? 0 : xOf(origin);
+  const band = useAnimatedStyle(() => {
+    const x = position.get() === origin ? originX : xOf(position.get());
+    return {
+      transform: [
+        { translateX: (x + originX - width) / 2 },
+        { scaleX: Math.max(Math.abs(x - originX) / width, 1e-4) }
+      ]
+    };
+  });
+  const needle = useAnimatedStyle(() => ({
+    transform: [{ translateX: xOf(position.get()) - NEEDLE_PT / 2 }]
+  }));
+
+  const count = max - min + 1;
+  const marks =
+    count > MOST_MARKS
+      ? [neutral]
+      : Array.from({ length: count }, (_, step) => min + step);
+
+  return (
+    <View style={styles.track}>
+      <Animated.View
+        style={[styles.band, { backgroundColor: colors.accent }, band]}
+      />
+      {marks.map((value) => (
+        <View
+          key={value}
+          style={[
+            styles.mark,
+            value === neutral && styles.neutralMark,
+            { left: xOf(value) - 0.5, backgroundColor: colors.muted }
+          ]}
+        />
+      ))}
+      <Animated.View
+        style={[styles.needle, { backgroundColor: colors.text }, needle]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  track: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card
+  },
+  band: { ...StyleSheet.absoluteFill, opacity: 0.55 },
+  mark: { position: 'absolute', bottom: 0, width: 1, height: 5, opacity: 0.55 },
+  neutralMark: { height: 10, opacity: 1 },
+  needle: {
+    position: 'absolute',
+    bottom: 0,
+    width: NEEDLE_PT,
+    height: 14,
+    borderTopLeftRadius: NEEDLE_PT / 2,
+    borderTopRightRadius: NEEDLE_PT / 2
+  }
+});

@@ -1,0 +1,155 @@
+/**
+ * A button that is swiped sideways to set a value, and double-tapped to reset it.
+ * While the finger moves, React renders only the figure.
+ */
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
+import { adjustProps } from '../controls/assistive';
+import { useShortcut } from '../controls/keyboard';
+import { KeyCap } from '../controls/KeyCap';
+import type { Shortcut } from '../controls/shortcuts';
+import { StageText } from '../controls/StageText';
+import type { Touch } from '../controls/useTouches';
+import { Row } from '../Row';
+import type { TextProps } from '../Text';
+import { useSize } from '../useSize';
+import { FaderTrack } from './FaderTrack';
+import { clampValue, type FaderRange, stepLength } from './swipe';
+import { useSwipe } from './useSwipe';
+import { ValueBubble } from './ValueBubble';
+
+export interface SwipeFaderProps extends FaderRange {
+  label: string;
+  value: number;
+  format: (value: number) => string;
+  /** Every new value, at once. It should not render. */
+  onChange: (value: number) => void;
+  /** The finger has lifted: the time to set `value` and to store it. */
+  onSettle: (value: number) => void;
+  /** Where the band grows from, if not from neutral. */
+  origin?: number;
+  /** The least travel for a step, where each must be hit exactly. */
+  leastStepPt?: number;
+  /** How far a screen reader or a key moves it. */
+  stride?: number;
+  shortcuts?: [down: Shortcut, reset: Shortcut, up: Shortcut];
+  style?: StyleProp<ViewStyle>;
+  testID: string;
+}
+
+interface FigureProps extends TextProps {
+  heard: StoreApi<number>;
+  format: (value: number) => string;
+}
+
+function Figure({ heard, format, ...text }: FigureProps): ReactElement {
+  return <StageText {...text}>{useStore(heard, format)}</StageText>;
+}
+
+export function SwipeFader(props: SwipeFaderProps): ReactElement {
+  const { label, value, format, min, max, neutral, shortcuts, testID } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [size, handleLayout] = useSize();
+  const range = useMemo(() => ({ min, max, neutral }), [min, max, neutral]);
+  const [heard] = useState(() => createStore(() => value));
+  const position = useSharedValue(value);
+  const finger = useSharedValue<Touch | null>(null);
+
+  useEffect(() => {
+    if (heard.getState() === value) return;
+    heard.setState(value, true);
+    position.set(value);
+  }, [value, heard, position]);
+
+  const change = useLatestCallback((next: number) => {
+    if (next === heard.getState()) return;
+    props.onChange(next);
+    heard.setState(next, true);
+  });
+  const settle = useLatestCallback((next: number) => {
+    change(next);
+    props.onSettle(next);
+  });
+  const jumpTo = (next: number): void => {
+    position.set(next);
+    settle(next);
+  };
+  const step = (direction: number): void =>
+    jumpTo(
+      clampValue(heard.getState() + direction * (props.stride ?? 1), range)
+    );
+  const reset = { label: t('pads.reset'), onPress: () => jumpTo(neutral) };
+  useShortcut(shortcuts?.[0], () => step(-1));
+  useShortcut(shortcuts?.[1], reset.onPress);
+  useShortcut(shortcuts?.[2], () => step(1));
+
+  const width = size?.width ?? TARGET;
+  const stepPt = stepLength(width, range, props.leastStepPt ?? 0);
+  const gesture = useSwipe({ position, finger, range, stepPt, change, settle });
+
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[styles.fader, { backgroundColor: colors.card }, props.style]}>
+      <GestureDetector gesture={gesture} enableContextMenu={false}>
+        <View
+          testID={testID}
+          aria-label={label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={format(value)}
+          {...adjustProps(step, reset)}
+          style={styles.surface}>
+          {size && (
+            <FaderTrack
+              position={position}
+              range={range}
+              origin={props.origin ?? neutral}
+              width={width}
+            />
+          )}
+          <Row style={styles.words}>
+            <StageText variant='section' style={styles.label}>
+              {label}
+            </StageText>
+            <Figure
+              testID={`${testID}-value`}
+              variant='figure'
+              heard={heard}
+              format={format}
+            />
+          </Row>
+          {shortcuts && <KeyCap shortcuts={shortcuts} style={styles.keys} />}
+        </View>
+      </GestureDetector>
+      <ValueBubble
+        testID={`${testID}-bubble`}
+        finger={finger}
+        faderWidth={width}>
+        <Figure variant='heading' tone='canvas' heard={heard} format={format} />
+      </ValueBubble>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fader: { minHeight: TARGET, borderRadius: RADIUS.card },
+  surface: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.card },
+  words: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.xs,
+    pointerEvents: 'none'
+  },
+  label: { flex: 1, opacity: 0.85 },
+  keys: { right: SPACE.md }
+});

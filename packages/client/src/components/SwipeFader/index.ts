@@ -1,0 +1,1 @@
+export { SwipeFader, type SwipeFaderProps } from './SwipeFader';

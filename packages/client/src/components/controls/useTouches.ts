@@ -1,0 +1,85 @@
+/**
+ * How every control on a playing screen hears fingers. The gesture is manual and
+ * never activates, so it cancels no other and waits for none: pads, faders and
+ * buttons all work at once, and each finger is reported as it lands.
+ */
+import { useEffect, useMemo } from 'react';
+import {
+  GestureStateManager,
+  type GestureTouchEvent,
+  type ManualGesture,
+  useManualGesture
+} from 'react-native-gesture-handler';
+import { makeMutable } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+/** In the control's own coordinates. The id is unique only within that control. */
+export interface Touch {
+  id: number;
+  x: number;
+  y: number;
+}
+
+/** Worklets. A new object rebuilds the gesture, so keep it in `useMemo`. */
+export interface TouchHandlers {
+  onDown: (touch: Touch) => void;
+  onMove?: (touch: Touch) => void;
+  onUp: (touch: Touch, isCancelled: boolean) => void;
+}
+
+/** Across all controls: a gesture's tag for each finger down, and a count of landings. */
+const fingerTags = makeMutable<number[]>([]);
+const landings = makeMutable(0);
+
+/** Names the only finger on any control; null if there are more, or none. */
+export function loneTouch(): number | null {
+  'worklet';
+  return fingerTags.get().length === 1 ? landings.get() : null;
+}
+
+function countFingers(tag: number, count: number): void {
+  'worklet';
+  const others = fingerTags.get().filter((other) => other !== tag);
+  fingerTags.set(others.concat(new Array<number>(count).fill(tag)));
+}
+
+export function useTouches(handlers: TouchHandlers): ManualGesture {
+  const config = useMemo(() => {
+    const { onDown, onMove, onUp } = handlers;
+    return {
+      onTouchesDown: (event: GestureTouchEvent): void => {
+        'worklet';
+        countFingers(event.handlerTag, event.numberOfTouches);
+        landings.set(landings.get() + 1);
+        for (const touch of event.changedTouches) onDown(touch);
+      },
+      onTouchesMove: (event: GestureTouchEvent): void => {
+        'worklet';
+        for (const touch of event.changedTouches) onMove?.(touch);
+      },
+      onTouchesUp: (event: GestureTouchEvent): void => {
+        'worklet';
+        countFingers(event.handlerTag, event.numberOfTouches);
+        for (const touch of event.changedTouches) onUp(touch, false);
+        // A manual gesture never ends by itself.
+        if (event.numberOfTouches === 0) {
+          GestureStateManager.fail(event.handlerTag);
+        }
+      },
+      onTouchesCancel: (event: GestureTouchEvent): void => {
+        'worklet';
+        countFingers(event.handlerTag, 0);
+        for (const touch of event.changedTouches) onUp(touch, true);
+      }
+    };
+  }, [handlers]);
+
+  const gesture = useManualGesture(config);
+  const { handlerTag } = gesture;
+  // A control that goes away under a finger never hears it lift.
+  useEffect(
+    () => () => scheduleOnUI(countFingers, handlerTag, 0),
+    [handlerTag]
+  );
+  return gesture;
+}
