@@ -69,7 +69,8 @@ const byNewest = (a: Entry, b: Entry): number => b.releasedMs - a.releasedMs;
 
 const ORDERS: Record<PackSort, (a: Entry, b: Entry) => number> = {
   newest: byNewest,
-  name: (a, b) => Number(a.sortName > b.sortName) - Number(a.sortName < b.sortName),
+  name: (a, b) =>
+    Number(a.sortName > b.sortName) - Number(a.sortName < b.sortName),
   bpm: (a, b) => a.pack.bpm - b.pack.bpm || byNewest(a, b)
 };
 
@@ -113,7 +114,8 @@ export function browsePacks(
   const byGenre: Pack[] = [];
   for (const { pack, at, genreAt } of index.sorted(sort)) {
     const match = matches[at];
-    if (match === Match.none || pack.bpm < minBpm || pack.bpm > maxBpm) continue;
+    if (match === Match.none || pack.bpm < minBpm || pack.bpm > maxBpm)
+      continue;
     if (isDownloadedOnly && !downloaded.has(pack.id)) continue;
     tally[genreAt] = (tally[genreAt] ?? 0) + 1;
     if (!isChosen[genreAt]) continue;

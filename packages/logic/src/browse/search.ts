@@ -55,7 +55,9 @@ export function indexForSearch(
   nameWords: string[][]
 ): SearchIndex {
   const genrePhrases = GENRES.flatMap((genre) => {
-    const members = packs.flatMap((pack, at) => (pack.genre === genre ? at : []));
+    const members = packs.flatMap((pack, at) =>
+      pack.genre === genre ? at : []
+    );
     return [genre, ...(OTHER_GENRE_NAMES[genre] ?? [])].map(
       (name): [string[], number[]] => [wordsOf(name), members]
     );

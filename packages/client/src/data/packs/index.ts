@@ -7,6 +7,7 @@ export {
 } from './downloads';
 export type { Edition } from './folders';
 export {
+  hasUpdate,
   holdEdition,
   type InstalledPack,
   releaseEdition,

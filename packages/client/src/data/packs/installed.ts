@@ -48,6 +48,11 @@ export function useInstalledPacks(): Installed | null {
   return useInstalled();
 }
 
+/** Whether the backend lists another edition than the downloaded one. */
+export function hasUpdate(listed: Pack, installed?: InstalledPack): boolean {
+  return !!installed && installed.pack.archiveSha256 !== listed.archiveSha256;
+}
+
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   const turn = lastTurn.then(work);
   lastTurn = turn.catch(() => undefined);

@@ -1,3 +1,84 @@
-export function LibraryScreen(): null {
-  return null;
+/** Finding a pack: the filter above the grid, or beside it where there is room. */
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Banner,
+  Button,
+  Fill,
+  OfflineBanner,
+  Row,
+  useSize
+} from '../../components';
+import { useIsOnline } from '../../lib/connection';
+import { SPACE } from '../../theme';
+import { FilterBar } from './FilterBar';
+import { SIDEBAR_FROM_WIDTH, SIDEBAR_WIDTH } from './layout';
+import { PackGrid } from './PackGrid';
+import { stopPreview, usePreview, usePreviewsEndOnLeaving } from './preview';
+import { type Library, useLibrary } from './useLibrary';
+
+function Notice({ library }: { library: Library }): ReactElement | null {
+  const { t } = useTranslation();
+  if (useIsOnline() && !library.isStale) return null;
+  return (
+    <Row style={styles.notice}>
+      <Fill>
+        <OfflineBanner message={t('library.offline')} />
+        {library.isStale && <Banner message={t('library.stale')} />}
+      </Fill>
+      {library.isStale && (
+        <Button
+          testID='library-retry'
+          kind='link'
+          isCompact
+          isBusy={library.isRefreshing}
+          label={t('common.retry')}
+          onPress={library.refresh}
+        />
+      )}
+    </Row>
+  );
 }
+
+export function LibraryScreen(): ReactElement {
+  const library = useLibrary();
+  const [size, handleLayout] = useSize();
+  const isSidebar = size !== null && size.width >= SIDEBAR_FROM_WIDTH;
+  const { packs } = library;
+
+  usePreviewsEndOnLeaving();
+  useEffect(() => {
+    // A card that is filtered away takes its stop button with it.
+    const playing = usePreview.getState()?.packId;
+    if (playing && !packs.some(({ id }) => id === playing)) stopPreview();
+  }, [packs]);
+
+  return (
+    <Fill onLayout={handleLayout} style={isSidebar && styles.sideBySide}>
+      {size && (
+        <>
+          <View style={[styles.filter, isSidebar && styles.sidebar]}>
+            <FilterBar library={library} isSidebar={isSidebar} />
+          </View>
+          <Fill style={isSidebar && styles.besideSidebar}>
+            <Notice library={library} />
+            <PackGrid
+              library={library}
+              width={size.width - (isSidebar ? SIDEBAR_WIDTH : 0)}
+            />
+          </Fill>
+        </>
+      )}
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  filter: { flexShrink: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  sidebar: { width: SIDEBAR_WIDTH, paddingRight: 0 },
+  besideSidebar: { paddingTop: SPACE.xs },
+  notice: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md }
+});

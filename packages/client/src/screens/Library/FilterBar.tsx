@@ -1,0 +1,93 @@
+/** Everything that narrows the grid, with the count of what is left. */
+import { isFiltering, limitsBpm } from 'logic';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button, IconButton, Row, Text, Toggle } from '../../components';
+import { RADIUS, SPACE, useTheme } from '../../theme';
+import { choose, clearFilters, useChoices } from './filterState';
+import { GenreChips } from './GenreChips';
+import { RefineSheet } from './RefineSheet';
+import { SearchBox } from './SearchBox';
+import type { Library } from './useLibrary';
+
+export interface FilterBarProps {
+  library: Library;
+  isSidebar: boolean;
+}
+
+export function FilterBar({
+  library,
+  isSidebar
+}: FilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const choices = useChoices();
+  const [isRefining, setIsRefining] = useState(false);
+  const isRefined = limitsBpm(choices) || choices.sort !== 'newest';
+  const count = library.packs.length;
+  const isLoading = count === 0 && library.absence === 'loading';
+  const isClose = count > 0 && library.isForgiving;
+  return (
+    <>
+      <Row style={styles.search}>
+        <SearchBox />
+        <IconButton
+          testID='refine'
+          icon='sliders'
+          label={t('library.refine.title')}
+          tone={isRefined ? 'onAccent' : 'link'}
+          onPress={() => setIsRefining(true)}
+          style={[
+            styles.refine,
+            isRefined
+              ? { backgroundColor: colors.accent, borderColor: colors.accent }
+              : { backgroundColor: colors.card, borderColor: colors.border }
+          ]}
+        />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps='handled' style={styles.chips}>
+        <GenreChips counts={library.counts} hasRoom={isSidebar} />
+      </ScrollView>
+      <Row style={styles.status}>
+        <Text
+          testID='pack-count'
+          role='status'
+          aria-live='polite'
+          variant='secondary'
+          tone='muted'>
+          {!isLoading &&
+            t(isClose ? 'library.closeCount' : 'library.count', { count })}
+        </Text>
+        {isFiltering(choices) && (
+          <Button
+            testID='clear-filters'
+            kind='link'
+            isCompact
+            label={t('library.filter.clear')}
+            onPress={clearFilters}
+          />
+        )}
+        <Toggle
+          testID='downloaded-only'
+          label={t('library.filter.downloadedOnly')}
+          isOn={choices.isDownloadedOnly}
+          onChange={(isDownloadedOnly) => choose({ isDownloadedOnly })}
+          style={styles.toggle}
+        />
+      </Row>
+      {isRefining && (
+        <RefineSheet count={count} onClose={() => setIsRefining(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { alignItems: 'stretch', marginBottom: SPACE.sm },
+  refine: { width: 48, borderWidth: 1, borderRadius: RADIUS.card },
+  chips: { flexGrow: 0 },
+  status: { flexWrap: 'wrap', gap: 0 },
+  toggle: { marginLeft: 'auto' }
+});

@@ -1,0 +1,126 @@
+/**
+ * The 14 genres. Folded, the chosen ones are pinned in front of a rail of the
+ * others, so they never scroll out of sight. Unfolded, all lie in fixed places.
+ */
+import { ANY_BPM, type Browsed, limitsBpm } from 'logic';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { type Genre, GENRES } from 'shared';
+
+import { Chip, IconButton, Row } from '../../components';
+import { RADIUS, SPACE, useTheme } from '../../theme';
+import { choose, toggleGenre, useChoices } from './filterState';
+
+/** The rail gets a line of its own when less than this is left beside the chosen. */
+const MIN_RAIL_WIDTH = 110;
+
+interface GenreChipProps {
+  genre: Genre;
+  count: number;
+  isSelected: boolean;
+}
+
+/** A chip is built anew as it is pinned or let go, so it takes the focus back. */
+let lastPressed: Genre | undefined;
+
+const GenreChip = memo(function GenreChip({
+  genre,
+  count,
+  isSelected
+}: GenreChipProps): ReactElement {
+  const { t } = useTranslation();
+  const chip = useRef<View>(null);
+  const label = t(`library.genres.${genre}`);
+  useEffect(() => {
+    if (lastPressed !== genre) return;
+    lastPressed = undefined;
+    chip.current?.focus();
+  }, [genre, isSelected]);
+  return (
+    <Chip
+      ref={chip}
+      testID={`genre-${genre}`}
+      label={label}
+      aria-label={t('library.filter.genre', { genre: label, count })}
+      count={count}
+      isSelected={isSelected}
+      onPress={() => {
+        lastPressed = genre;
+        toggleGenre(genre);
+      }}
+    />
+  );
+});
+
+export interface GenreChipsProps {
+  counts: Browsed['counts'];
+  /** With room for all of them, there is no rail. */
+  hasRoom: boolean;
+}
+
+export function GenreChips({ counts, hasRoom }: GenreChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { genres, minBpm, maxBpm } = useChoices();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const showsAll = hasRoom || isUnfolded;
+  const others = GENRES.filter((genre) => !genres.includes(genre)).sort(
+    (a, b) => Math.sign(counts[b]) - Math.sign(counts[a])
+  );
+  const chipOf = (genre: Genre): ReactElement => (
+    <GenreChip
+      key={genre}
+      genre={genre}
+      count={counts[genre]}
+      isSelected={genres.includes(genre)}
+    />
+  );
+  return (
+    <View
+      role='group'
+      aria-label={t('library.filter.genres')}
+      style={styles.wrap}>
+      {(showsAll ? GENRES : genres).map(chipOf)}
+      {limitsBpm({ minBpm, maxBpm }) && (
+        <Chip
+          testID='chosen-tempo'
+          label={t('library.refine.chosenRange', { minBpm, maxBpm })}
+          isSelected
+          onPress={() => choose(ANY_BPM)}
+        />
+      )}
+      {!hasRoom && (
+        <Row style={[styles.rest, !isUnfolded && styles.withRail]}>
+          {!isUnfolded && (
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps='handled'
+              style={styles.rail}
+              contentContainerStyle={styles.railContent}>
+              {others.map(chipOf)}
+            </ScrollView>
+          )}
+          <IconButton
+            testID='all-genres'
+            icon={isUnfolded ? 'up' : 'down'}
+            label={t('library.filter.allGenres')}
+            aria-expanded={isUnfolded}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+            style={[styles.fold, { backgroundColor: colors.wash }]}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs + 2 },
+  rest: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.xs + 2 },
+  withRail: { width: MIN_RAIL_WIDTH },
+  rail: { flex: 1 },
+  railContent: { gap: SPACE.xs + 2 },
+  fold: { borderRadius: RADIUS.pill }
+});

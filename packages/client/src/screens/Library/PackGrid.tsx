@@ -1,0 +1,107 @@
+/**
+ * The cards, in rows of one known height. Only the rows near the screen are
+ * mounted, and rows are keyed by place, so a keystroke refills the cards that
+ * are there instead of building new ones.
+ */
+import { useScrollToTop } from '@react-navigation/native';
+import { isFiltering } from 'logic';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import {
+  PixelRatio,
+  RefreshControl,
+  StyleSheet,
+  View,
+  VirtualizedList
+} from 'react-native';
+import type { Pack } from 'shared';
+
+import { useSize } from '../../components';
+import { SPACE, useTheme } from '../../theme';
+import { AdSlot } from '../Store/AdSlot';
+import { useChoices } from './filterState';
+import { CARD_GAP, gridLayout } from './layout';
+import { NoPacks } from './NoPacks';
+import { PackCard } from './PackCard';
+import type { Library } from './useLibrary';
+
+/** The ad follows this row, and never interrupts filtered results. */
+const AD_ROW = 1;
+
+export interface PackGridProps {
+  library: Library;
+  width: number;
+}
+
+export function PackGrid({ library, width }: PackGridProps): ReactElement {
+  const { colors } = useTheme();
+  const choices = useChoices();
+  const list = useRef<VirtualizedList<Pack[]>>(null);
+  const [adSize, handleAdLayout] = useSize();
+  const fontScale = PixelRatio.getFontScale();
+  const layout = useMemo(
+    () => gridLayout(width, fontScale),
+    [width, fontScale]
+  );
+  const { columns } = layout;
+  const hasAd = !isFiltering(choices);
+  const adHeight = hasAd ? (adSize?.height ?? 0) : 0;
+  const rowHeight = layout.cardHeight + CARD_GAP;
+
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [choices]);
+
+  return (
+    <VirtualizedList<Pack[]>
+      ref={list}
+      testID='pack-grid'
+      data={library.packs}
+      getItemCount={(packs: Pack[]) => Math.ceil(packs.length / columns)}
+      getItem={(packs: Pack[], row) =>
+        packs.slice(row * columns, (row + 1) * columns)
+      }
+      keyExtractor={(_packs, row) => `${row}`}
+      getItemLayout={(_packs, index) => ({
+        index,
+        length: rowHeight + (index === AD_ROW ? adHeight : 0),
+        offset: rowHeight * index + (index > AD_ROW ? adHeight : 0)
+      })}
+      renderItem={({ item, index }) => (
+        <>
+          <View style={[styles.row, { height: rowHeight }]}>
+            {item.map((pack, column) => (
+              <PackCard key={column} pack={pack} layout={layout} />
+            ))}
+          </View>
+          {hasAd && index === AD_ROW && (
+            <View onLayout={handleAdLayout}>
+              <AdSlot style={styles.ad} />
+            </View>
+          )}
+        </>
+      )}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      ListEmptyComponent={<NoPacks library={library} layout={layout} />}
+      refreshControl={
+        <RefreshControl
+          refreshing={library.isRefreshing}
+          onRefresh={library.refresh}
+          tintColor={colors.muted}
+          colors={[colors.accent]}
+        />
+      }
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg },
+  row: { flexDirection: 'row', gap: CARD_GAP },
+  ad: { marginBottom: CARD_GAP }
+});

@@ -1,0 +1,58 @@
+/** The round play button on a cover. Previews come from the backend, so it hides offline. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle
+} from 'react-native';
+import type { Pack } from 'shared';
+
+import { Icon, Tappable } from '../../components';
+import { useIsOnline } from '../../lib/connection';
+import { PALETTES, RADIUS } from '../../theme';
+import { startPreview, stopPreview, usePreview } from './preview';
+
+export interface PreviewButtonProps {
+  pack: Pack;
+  testID: string;
+  style: StyleProp<ViewStyle>;
+}
+
+export function PreviewButton({
+  pack,
+  testID,
+  style
+}: PreviewButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const preview = usePreview((now) => (now?.packId === pack.id ? now : null));
+  if (!useIsOnline() && !preview) return null;
+  const { text, scrim, canvas } = PALETTES.dark;
+  const ink = preview ? canvas : text;
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={t(`library.preview.${preview ? 'stop' : 'play'}`, {
+        name: pack.name
+      })}
+      aria-busy={preview?.isLoading}
+      onPress={() => (preview ? stopPreview() : startPreview(pack))}
+      style={[styles.disc, { backgroundColor: preview ? text : scrim }, style]}>
+      {preview?.isLoading ? (
+        <ActivityIndicator color={ink} />
+      ) : (
+        <Icon name={preview ? 'stop' : 'play'} size={20} color={ink} isFilled />
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill
+  }
+});
