@@ -10,6 +10,7 @@ export {
   hasUpdate,
   holdEdition,
   type InstalledPack,
+  openedEdition,
   releaseEdition,
   removePack,
   scanPacks,

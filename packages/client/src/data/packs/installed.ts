@@ -134,9 +134,14 @@ export function findFolder(
       return (await listPackFolders()).find((f) => isEdition(f, edition));
     }
     const folder = useInstalled.getState()?.get(packId)?.folder;
-    lastOpened = folder ?? lastOpened;
+    if (folder) lastOpened = { packId, archiveSha256: folder.archiveSha256 };
     return folder;
   });
+}
+
+/** The edition that the pads are playing, even if an update has arrived since. */
+export function openedEdition(): Edition | undefined {
+  return lastOpened;
 }
 
 /** Keeps an edition's files through removal, updates and restarts. */
