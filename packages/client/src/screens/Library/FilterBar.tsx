@@ -48,7 +48,10 @@ export function FilterBar({
         />
       </Row>
       <ScrollView keyboardShouldPersistTaps='handled' style={styles.chips}>
-        <GenreChips counts={library.counts} hasRoom={isSidebar} />
+        <GenreChips
+          counts={isLoading ? undefined : library.counts}
+          hasRoom={isSidebar}
+        />
       </ScrollView>
       <Row style={styles.status}>
         <Text

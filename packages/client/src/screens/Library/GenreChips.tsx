@@ -9,15 +9,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { type Genre, GENRES } from 'shared';
 
 import { Chip, IconButton, Row } from '../../components';
-import { RADIUS, SPACE, useTheme } from '../../theme';
+import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
 import { choose, toggleGenre, useChoices } from './filterState';
+import { refocus } from './refocus';
 
 /** The rail gets a line of its own when less than this is left beside the chosen. */
-const MIN_RAIL_WIDTH = 110;
+const MIN_RAIL_WIDTH = 140;
 
 interface GenreChipProps {
   genre: Genre;
-  count: number;
+  /** Unknown while the catalogue loads. */
+  count?: number;
   isSelected: boolean;
 }
 
@@ -33,16 +35,20 @@ const GenreChip = memo(function GenreChip({
   const chip = useRef<View>(null);
   const label = t(`library.genres.${genre}`);
   useEffect(() => {
-    if (lastPressed !== genre) return;
+    if (lastPressed !== genre || !chip.current) return;
     lastPressed = undefined;
-    chip.current?.focus();
+    refocus(chip.current);
   }, [genre, isSelected]);
   return (
     <Chip
       ref={chip}
       testID={`genre-${genre}`}
       label={label}
-      aria-label={t('library.filter.genre', { genre: label, count })}
+      aria-label={
+        count === undefined
+          ? label
+          : t('library.filter.genre', { genre: label, count })
+      }
       count={count}
       isSelected={isSelected}
       onPress={() => {
@@ -54,7 +60,7 @@ const GenreChip = memo(function GenreChip({
 });
 
 export interface GenreChipsProps {
-  counts: Browsed['counts'];
+  counts?: Browsed['counts'];
   /** With room for all of them, there is no rail. */
   hasRoom: boolean;
 }
@@ -66,13 +72,19 @@ export function GenreChips({ counts, hasRoom }: GenreChipsProps): ReactElement {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const showsAll = hasRoom || isUnfolded;
   const others = GENRES.filter((genre) => !genres.includes(genre)).sort(
-    (a, b) => Math.sign(counts[b]) - Math.sign(counts[a])
+    (a, b) => Math.sign(counts?.[b] ?? 0) - Math.sign(counts?.[a] ?? 0)
   );
+  const rail = useRef<ScrollView>(null);
+  const railOrder = others.join();
+  useEffect(() => {
+    rail.current?.scrollTo({ x: 0, animated: false });
+  }, [railOrder]);
+
   const chipOf = (genre: Genre): ReactElement => (
     <GenreChip
       key={genre}
       genre={genre}
-      count={counts[genre]}
+      count={counts?.[genre]}
       isSelected={genres.includes(genre)}
     />
   );
@@ -94,6 +106,7 @@ export function GenreChips({ counts, hasRoom }: GenreChipsProps): ReactElement {
         <Row style={[styles.rest, !isUnfolded && styles.withRail]}>
           {!isUnfolded && (
             <ScrollView
+              ref={rail}
               horizontal
               showsHorizontalScrollIndicator={false}
               keyboardShouldPersistTaps='handled'
@@ -120,7 +133,7 @@ const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs + 2 },
   rest: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.xs + 2 },
   withRail: { width: MIN_RAIL_WIDTH },
-  rail: { flex: 1 },
+  rail: { flex: 1, borderRadius: TARGET / 2 },
   railContent: { gap: SPACE.xs + 2 },
   fold: { borderRadius: RADIUS.pill }
 });

@@ -6,17 +6,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { isFiltering } from 'logic';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import {
-  PixelRatio,
-  RefreshControl,
-  StyleSheet,
-  View,
-  VirtualizedList
-} from 'react-native';
+import { PixelRatio, StyleSheet, View, VirtualizedList } from 'react-native';
 import type { Pack } from 'shared';
 
 import { useSize } from '../../components';
-import { SPACE, useTheme } from '../../theme';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { SPACE } from '../../theme';
 import { AdSlot } from '../Store/AdSlot';
 import { useChoices } from './filterState';
 import { CARD_GAP, gridLayout } from './layout';
@@ -33,7 +28,6 @@ export interface PackGridProps {
 }
 
 export function PackGrid({ library, width }: PackGridProps): ReactElement {
-  const { colors } = useTheme();
   const choices = useChoices();
   const list = useRef<VirtualizedList<Pack[]>>(null);
   const [adSize, handleAdLayout] = useSize();
@@ -86,11 +80,9 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
       windowSize={3}
       ListEmptyComponent={<NoPacks library={library} layout={layout} />}
       refreshControl={
-        <RefreshControl
+        <PullToRefresh
           refreshing={library.isRefreshing}
           onRefresh={library.refresh}
-          tintColor={colors.muted}
-          colors={[colors.accent]}
         />
       }
       automaticallyAdjustKeyboardInsets

@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: PALETTES.dark.border,
     borderRadius: RADIUS.pill
   }
 });
