@@ -7,7 +7,6 @@ import type { Pack } from 'shared';
 
 import { type Glyph, Icon, Row, Text } from '../../components';
 import { hasUpdate, useDownload, useInstalledPacks } from '../../data/packs';
-import { useWallet } from '../../data/wallet';
 import { type Palette, PALETTES, RADIUS, SPACE } from '../../theme';
 
 export interface Badge {
@@ -21,10 +20,9 @@ export interface Badge {
 
 export function useBadges(pack: Pack): Badge[] {
   const { t } = useTranslation();
-  const { unlockedPackIds } = useWallet();
   const installed = useInstalledPacks()?.get(pack.id);
   const percent = useDownload(pack.id)?.percent;
-  const access = packAccess(pack, Boolean(installed), unlockedPackIds);
+  const access = packAccess(pack, Boolean(installed), []);
 
   function standing(): Badge {
     if (percent !== undefined) {

@@ -11,6 +11,7 @@ import {
   Row,
   useSize
 } from '../../components';
+import { scanPacks } from '../../data/packs';
 import { useIsOnline } from '../../lib/connection';
 import { SPACE } from '../../theme';
 import { FilterBar } from './FilterBar';
@@ -18,6 +19,8 @@ import { SIDEBAR_FROM_WIDTH, SIDEBAR_WIDTH } from './layout';
 import { PackGrid } from './PackGrid';
 import { stopPreview, usePreview, usePreviewsEndOnLeaving } from './preview';
 import { type Library, useLibrary } from './useLibrary';
+
+void scanPacks();
 
 function Notice({ library }: { library: Library }): ReactElement | null {
   const { t } = useTranslation();

@@ -12,7 +12,6 @@ import type { Pack } from 'shared';
 import { useSize } from '../../components';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { SPACE } from '../../theme';
-import { AdSlot } from '../Store/AdSlot';
 import { useChoices } from './filterState';
 import { CARD_GAP, gridLayout } from './layout';
 import { NoPacks } from './NoPacks';
@@ -68,11 +67,7 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
               <PackCard key={column} pack={pack} layout={layout} />
             ))}
           </View>
-          {hasAd && index === AD_ROW && (
-            <View onLayout={handleAdLayout}>
-              <AdSlot style={styles.ad} />
-            </View>
-          )}
+          {hasAd && index === AD_ROW && <View onLayout={handleAdLayout}></View>}
         </>
       )}
       initialNumToRender={3}

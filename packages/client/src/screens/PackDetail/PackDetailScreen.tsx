@@ -16,7 +16,6 @@ import {
   Text
 } from '../../components';
 import { formatSize, type InstalledPack, usePack } from '../../data/packs';
-import { useWallet } from '../../data/wallet';
 import type { ScreenProps } from '../../navigation/routes';
 import { RADIUS, READING_WIDTH, SPACE, useTheme } from '../../theme';
 import { Badges, useBadges } from '../Library/Badges';
@@ -25,7 +24,6 @@ import { usePreviewsEndOnLeaving } from '../Library/preview';
 import { PreviewButton } from '../Library/PreviewButton';
 import { DownloadButton } from './DownloadButton';
 import { PresetList } from './PresetList';
-import { UnlockButton } from './UnlockButton';
 import { Upkeep } from './Upkeep';
 import { usePresets } from './usePresets';
 
@@ -69,10 +67,16 @@ function NextStep({
   installed?: InstalledPack;
 }): ReactElement {
   const { t } = useTranslation();
-  const { unlockedPackIds } = useWallet();
   const { playableIds, open } = usePresets(installed?.pack ?? pack);
-  const access = packAccess(pack, Boolean(installed), unlockedPackIds);
-  if (access === 'locked') return <UnlockButton pack={pack} />;
+  const access = packAccess(pack, Boolean(installed), []);
+  if (access === 'locked')
+    return (
+      <Button
+        testID='pack-unlock'
+        disabled
+        label={t('library.detail.unlock', { count: pack.priceCoins })}
+      />
+    );
   if (access !== 'downloaded') return <DownloadButton pack={pack} />;
   const [presetId] = playableIds;
   return (
