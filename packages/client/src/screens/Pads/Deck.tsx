@@ -36,6 +36,8 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
     return true;
   };
 
+  const pads = instrument.preset.scenes.flatMap((scene) => scene.pads);
+  const editedPad = editedSlot !== null && pads[editedSlot];
   const panel = panelWidth !== null && { width: panelWidth };
   return (
     <Fill>
@@ -72,17 +74,16 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
           />
         </View>
       </View>
-      {editedSlot !== null && (
+      {editedPad && (
         <PadSettingsSheet
           key={editedSlot}
           instrument={instrument}
           tuning={tuning}
           slot={editedSlot}
+          pad={editedPad}
           onClose={() => setEditedSlot(null)}
           style={
-            panel
-              ? { left: insets.left, width: panel.width + 1.5 * MARGIN }
-              : {}
+            panel && { left: insets.left, width: panel.width + 1.5 * MARGIN }
           }
         />
       )}
