@@ -1,7 +1,4 @@
-/**
- * What a pad looks like. Each state is a layer drawn once and then only faded,
- * so the music moves it without a render or a layout.
- */
+/** What a pad looks like. Its parts follow the size of its cell. */
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -11,13 +8,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { Pad } from 'shared';
 
-import { RADIUS, SPACE, TYPE, useTheme } from '../../theme';
+import { SPACE, TYPE, useTheme } from '../../theme';
 import { KeyCap } from '../controls/KeyCap';
 import type { Shortcut } from '../controls/shortcuts';
 import { STAGE_TEXT_SCALE } from '../controls/StageText';
 import type { Size } from '../useSize';
 import { LoopRing } from './LoopRing';
 import { padColors } from './padColors';
+import { PadGround } from './PadGround';
 import { PadSymbol } from './PadSymbol';
 import { TargetOutline, type Targets } from './TargetOutline';
 import type { Board } from './useBoard';
@@ -39,61 +37,35 @@ export interface PadFaceProps {
 
 export function PadFace(props: PadFaceProps): ReactElement {
   const { board, pad, slot, cell, isHeld, shortcut, targets } = props;
-  const { canvas, text, muted } = useTheme().colors;
+  const { canvas, text } = useTheme().colors;
   const shades = useMemo(() => padColors(pad.color), [pad.color]);
   const glow = usePadGlow(board, slot);
-  const { fill, isBright, isWaiting, isSilenced } = glow;
+  const { isBright } = glow;
   const heldScale = useReducedMotion() ? 1 : 0.955;
 
   const press = useAnimatedStyle(() => ({
     transform: [{ scale: isHeld.get() ? heldScale : 1 }]
   }));
-  const idle = useAnimatedStyle(() => ({
-    opacity: isWaiting.get() ? 0 : isSilenced.get() ? 0.4 : 1
+  const ink = useAnimatedStyle(() => ({
+    color: isBright.get() ? canvas : text
   }));
-  const waiting = useAnimatedStyle(() => ({
-    opacity: isWaiting.get() ? 1 : 0
-  }));
-  const lit = useAnimatedStyle(() => ({ opacity: fill.get() }));
-  const inkOf = (): { color: string } => {
-    'worklet';
-    const isFaint = isSilenced.get() && !isWaiting.get() && fill.get() === 0;
-    return { color: isBright.get() ? canvas : isFaint ? muted : text };
-  };
-  const ink = useAnimatedStyle(inkOf);
 
   const side = Math.min(cell.width, cell.height);
   const isRoomy = side >= ROOMY_PT;
-  const ringSize = 2 * Math.round(side * 0.215);
+  const isNarrow = cell.width < ROOMY_PT && cell.height > cell.width * 1.2;
+  const ringSize = 2 * Math.round(Math.min(side, LARGE_PT) * 0.215);
   const type =
     side >= LARGE_PT ? TYPE.title : isRoomy ? TYPE.strong : TYPE.caption;
 
   return (
     <Animated.View aria-hidden style={[styles.face, press]}>
-      <Animated.View
+      <PadGround shades={shades} glow={glow} badgeSize={isRoomy ? 18 : 14} />
+      <View
         style={[
-          styles.layer,
-          styles.idle,
-          { backgroundColor: shades.idle, borderColor: shades.edge },
-          idle
-        ]}
-      />
-      <Animated.View
-        style={[
-          styles.layer,
-          styles.waiting,
-          { backgroundColor: shades.queued, borderColor: shades.lit },
-          waiting
-        ]}
-      />
-      <Animated.View
-        style={[
-          styles.layer,
-          { backgroundColor: shades.lit, boxShadow: `0 0 14px ${shades.halo}` },
-          lit
-        ]}
-      />
-      <View style={[styles.middle, !isRoomy && styles.raised]}>
+          styles.middle,
+          !isRoomy && styles.raised,
+          isNarrow && styles.raisedMore
+        ]}>
         {pad.mode === 'loop' && (
           <LoopRing
             board={board}
@@ -111,7 +83,7 @@ export function PadFace(props: PadFaceProps): ReactElement {
         />
       </View>
       <Animated.Text
-        numberOfLines={1}
+        numberOfLines={isNarrow ? 2 : 1}
         maxFontSizeMultiplier={STAGE_TEXT_SCALE}
         style={[type, isRoomy ? styles.name : styles.smallName, ink]}>
         {pad.name}
@@ -124,9 +96,6 @@ export function PadFace(props: PadFaceProps): ReactElement {
 
 const styles = StyleSheet.create({
   face: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
-  layer: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.card },
-  idle: { borderWidth: 1 },
-  waiting: { borderWidth: 2, borderStyle: 'dashed' },
   middle: {
     ...StyleSheet.absoluteFill,
     bottom: SPACE.sm,
@@ -134,6 +103,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center'
   },
   raised: { bottom: SPACE.lg },
+  raisedMore: { bottom: SPACE.xl },
   name: { marginHorizontal: SPACE.sm + 2, marginBottom: SPACE.sm + 2 },
   smallName: { marginHorizontal: SPACE.sm - 1, marginBottom: SPACE.xs + 1 },
   key: { top: SPACE.sm - 2, right: SPACE.sm, fontSize: TYPE.section.fontSize }

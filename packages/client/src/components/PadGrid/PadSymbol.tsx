@@ -1,5 +1,5 @@
-/** The middle of a pad: loop or one-shot, or a muted speaker while the mix silences it. */
-import type { ReactElement, ReactNode } from 'react';
+/** The middle of a pad: a loop or a one-shot, in the ink that its glow needs. */
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Pad } from 'shared';
@@ -14,42 +14,24 @@ export interface PadSymbolProps {
   glow: PadGlow;
 }
 
-interface LayerProps {
-  look: 'dim' | 'bright' | 'silenced';
-  glow: PadGlow;
-  children: ReactNode;
-}
-
-function Layer({ look, glow, children }: LayerProps): ReactElement {
-  const { isBright, isSilenced } = glow;
-  const shown = useAnimatedStyle(() => {
-    const audible = isBright.get() ? 'bright' : 'dim';
-    return {
-      opacity: look === (isSilenced.get() ? 'silenced' : audible) ? 1 : 0
-    };
-  });
-  return (
-    <Animated.View style={[styles.layer, shown]}>{children}</Animated.View>
-  );
-}
-
 export function PadSymbol({
   mode,
   size,
   color,
-  glow
+  glow: { isBright, isSilenced }
 }: PadSymbolProps): ReactElement {
+  const colored = useAnimatedStyle(() => ({
+    opacity: isBright.get() ? 0 : isSilenced.get() ? 0.45 : 1
+  }));
+  const dark = useAnimatedStyle(() => ({ opacity: isBright.get() ? 1 : 0 }));
   return (
     <>
-      <Layer look='dim' glow={glow}>
+      <Animated.View style={[styles.layer, colored]}>
         <Icon name={mode} size={size} color={color} />
-      </Layer>
-      <Layer look='bright' glow={glow}>
+      </Animated.View>
+      <Animated.View style={[styles.layer, dark]}>
         <Icon name={mode} size={size} tone='canvas' />
-      </Layer>
-      <Layer look='silenced' glow={glow}>
-        <Icon name='muted' size={size} tone='muted' />
-      </Layer>
+      </Animated.View>
     </>
   );
 }

@@ -11,8 +11,8 @@ import type { FaderRange } from './swipe';
 
 const NEEDLE_PT = 4;
 const EDGE_PT = SPACE.sm;
-/** More steps than this are too close together to mark. */
-const MOST_MARKS = 25;
+/** A range of more steps than this is marked in tenths. */
+const MOST_STEPS = 24;
 
 export interface FaderTrackProps {
   position: SharedValue<number>;
@@ -47,11 +47,11 @@ export const FaderTrack = memo(function FaderTrack({
     transform: [{ translateX: xOf(position.get()) - NEEDLE_PT / 2 }]
   }));
 
-  const count = max - min + 1;
-  const marks =
-    count > MOST_MARKS
-      ? [neutral]
-      : Array.from({ length: count }, (_, step) => min + step);
+  const parts = max - min > MOST_STEPS ? 10 : max - min;
+  const marks = Array.from(
+    { length: parts - 1 },
+    (_, part) => min + ((part + 1) * (max - min)) / parts
+  );
 
   return (
     <View style={styles.track}>

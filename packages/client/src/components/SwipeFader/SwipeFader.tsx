@@ -25,6 +25,9 @@ import { clampValue, type FaderRange, stepLength } from './swipe';
 import { useSwipe } from './useSwipe';
 import { ValueBubble } from './ValueBubble';
 
+/** Below this, the label and the figure have little room to grow. */
+const NARROW_PT = 170;
+
 export interface SwipeFaderProps extends FaderRange {
   label: string;
   value: number;
@@ -92,6 +95,8 @@ export function SwipeFader(props: SwipeFaderProps): ReactElement {
   useShortcut(shortcuts?.[2], () => step(1));
 
   const width = size?.width ?? TARGET;
+  const isNarrow = width < NARROW_PT;
+  const growth = isNarrow && { maxFontSizeMultiplier: 1.1 };
   const stepPt = stepLength(width, range, props.leastStepPt ?? 0);
   const gesture = useSwipe({ position, finger, range, stepPt, change, settle });
 
@@ -117,13 +122,14 @@ export function SwipeFader(props: SwipeFaderProps): ReactElement {
               width={width}
             />
           )}
-          <Row style={styles.words}>
-            <StageText variant='section' style={styles.label}>
+          <Row style={[styles.words, isNarrow && styles.narrowWords]}>
+            <StageText variant='section' style={styles.label} {...growth}>
               {label}
             </StageText>
             <Figure
               testID={`${testID}-value`}
               variant='figure'
+              {...growth}
               heard={heard}
               format={format}
             />
@@ -150,6 +156,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.xs,
     pointerEvents: 'none'
   },
+  narrowWords: { paddingHorizontal: SPACE.sm },
   label: { flex: 1, opacity: 0.85 },
   keys: { right: SPACE.md }
 });

@@ -66,7 +66,7 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
             onLongPress={handleLongPress}
           />
         </View>
-        <View style={panel}>
+        <View style={panel && [panel, styles.grows]}>
           <EffectStrip
             tuning={tuning}
             faderHeight={layout.faderHeight}
@@ -92,8 +92,9 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  deck: { flex: 1, justifyContent: 'space-between', gap: SPACE.sm },
+  deck: { flex: 1, gap: SPACE.sm },
   head: { gap: SPACE.sm },
+  grows: { flexGrow: 1 },
   pads: { flex: 1, margin: -PAD_INSET },
   padsBeside: { position: 'absolute', top: 0, right: 0, bottom: 0 }
 });

@@ -52,7 +52,7 @@ export function EffectStrip({
   isStacked
 }: EffectStripProps): ReactElement {
   const { t } = useTranslation();
-  const tall = { minHeight: faderHeight };
+  const tall = { minHeight: faderHeight, flexGrow: 1 };
   const paired = [tall, !isStacked && styles.half];
   return (
     <View style={styles.strip}>
@@ -69,7 +69,7 @@ export function EffectStrip({
         ]}
         style={tall}
       />
-      <View style={[styles.strip, !isStacked && styles.pair]}>
+      <View style={[styles.strip, isStacked ? styles.stack : styles.pair]}>
         <Effect
           testID='fx-filter'
           label={t('pads.filter.label')}
@@ -90,7 +90,8 @@ export function EffectStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: SPACE.sm },
+  strip: { flexGrow: 1, gap: SPACE.sm },
+  stack: { flexGrow: 2 },
   pair: { flexDirection: 'row' },
-  half: { flex: 1 }
+  half: { flexBasis: 0 }
 });

@@ -13,7 +13,7 @@ import {
 import type { Pad } from 'shared';
 
 import type { Instrument } from '../../audio';
-import { Fill, Row, SheetPanel, SwitchTrack } from '../../components';
+import { Fill, Icon, Row, SheetPanel, SwitchTrack } from '../../components';
 import { StageText } from '../../components/controls/StageText';
 import { padColors } from '../../components/PadGrid';
 import {
@@ -71,12 +71,19 @@ export function PadSettingsSheet(props: PadSettingsSheetProps): ReactElement {
   return (
     <SheetPanel testID='pad-settings' style={[styles.sheet, props.style]}>
       <Row>
+        <StageButton
+          testID='pad-settings-play'
+          label={t('pads.settings.play', { name: pad.name })}
+          onPress={() => instrument.hit(slot)}
+          style={{ backgroundColor: padColors(pad.color).lit }}>
+          <Icon name={pad.mode} tone='canvas' />
+        </StageButton>
         <Fill>
-          <StageText
-            role='heading'
-            variant='title'
-            style={{ color: padColors(pad.color).lit }}>
-            {t('pads.settings.title', { name: pad.name, letter })}
+          <StageText role='heading' variant='title'>
+            {pad.name}
+          </StageText>
+          <StageText variant='caption' tone='muted'>
+            {t('pads.scene', { letter })}
           </StageText>
         </Fill>
         <LinkButton
@@ -127,6 +134,6 @@ export function PadSettingsSheet(props: PadSettingsSheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', bottom: 0, paddingTop: SPACE.xs },
+  sheet: { position: 'absolute', bottom: 0, paddingTop: SPACE.md },
   switch: { flexDirection: 'row', backgroundColor: 'transparent' }
 });

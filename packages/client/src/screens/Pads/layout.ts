@@ -5,8 +5,9 @@ import { TARGET } from '../../theme';
 
 export interface PadsLayout {
   columns: Columns;
-  /** On its side, the controls stand in a panel this wide, beside the pads. */
+  /** On a phone on its side, the controls stand beside the pads, this wide. */
   panelWidth: number | null;
+  /** The least; in a panel the faders fill what is left. */
   faderHeight: number;
   areFadersStacked: boolean;
 }
@@ -16,11 +17,11 @@ const clamp = (value: number, least: number, most: number): number =>
 
 export function padsLayout(size: Size): PadsLayout {
   const columns = gridColumns(size);
-  const isOnItsSide = columns === 4;
+  const hasPanel = columns === 4 && size.height < 600;
   return {
     columns,
-    panelWidth: isOnItsSide ? clamp(size.width * 0.4, 272, 380) : null,
-    faderHeight: clamp(size.height * (isOnItsSide ? 0.135 : 0.066), TARGET, 88),
-    areFadersStacked: isOnItsSide && size.height >= 520
+    panelWidth: hasPanel ? clamp(size.width * 0.4, 272, 380) : null,
+    faderHeight: hasPanel ? TARGET : clamp(size.height * 0.066, TARGET, 72),
+    areFadersStacked: hasPanel && size.height >= 370
   };
 }
