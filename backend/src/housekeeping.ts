@@ -48,7 +48,9 @@ export async function tidyUp(store: Store): Promise<void> {
 export function keepTidy(app: FastifyInstance, store: Store): void {
   const run = () => tidyUp(store).catch((error: Error) => app.log.error(error));
   let latest = run();
-  const timer = setInterval(() => (latest = latest.then(run)), INTERVAL_MS);
+  const timer = setInterval(() => {
+    latest = latest.then(run);
+  }, INTERVAL_MS);
   timer.unref();
   app.addHook('onClose', () => {
     clearInterval(timer);

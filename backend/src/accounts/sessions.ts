@@ -4,6 +4,7 @@ import type { Session, User } from 'shared';
 
 import { Refusal } from '../http/refusal';
 import { newSecret, sha256 } from '../store/keys';
+import { prepared, type Slot } from '../store/prepared';
 import type { Store } from '../store/store';
 import type { Db } from '../store/tables';
 import { transact } from '../store/transact';
@@ -42,17 +43,23 @@ export async function endSession(
     .execute();
 }
 
+const liveSession = prepared((db, slot: Slot<{ hash: string; now: number }>) =>
+  db
+    .selectFrom('sessions')
+    .select('user_id')
+    .where('token_hash', '=', slot('hash'))
+    .where('expires_at', '>', slot('now'))
+);
+
 /** The id of the signed-in caller. Refuses anyone else. */
 export async function callerId(
   { db, now }: Store,
   request: FastifyRequest
 ): Promise<string> {
-  const session = await db
-    .selectFrom('sessions')
-    .select('user_id')
-    .where('token_hash', '=', tokenHash(request))
-    .where('expires_at', '>', now())
-    .executeTakeFirst();
+  const [session] = await liveSession(db, {
+    hash: tokenHash(request),
+    now: now()
+  });
   if (!session) throw signedOut();
   return session.user_id;
 }

@@ -56,7 +56,7 @@ async function receive(
       form.fields[name] = part.value;
       continue;
     }
-    const limit = Object.hasOwn(limits, name) && limits[name];
+    const limit = limits[name];
     if (!limit || form.files[name]) {
       throw new Refusal('invalid_request', `Unexpected file "${name}".`);
     }

@@ -5,7 +5,7 @@
  */
 import { fork } from 'node:child_process';
 import { availableParallelism } from 'node:os';
-import { extname, join } from 'node:path';
+import { join } from 'node:path';
 import pLimit from 'p-limit';
 
 import { Refusal } from '../http/refusal';
@@ -30,18 +30,13 @@ export type JoinAnswer = Joined | Pick<Refusal, 'code' | 'message'>;
 const inTurn = pLimit(Math.max(2, Math.floor(availableParallelism() / 2)));
 
 function runWorker(job: JoinJob): Promise<Joined> {
-  // The worker lies beside this file: as TypeScript in a checkout, bundled in a package.
-  const extension = extname(__filename);
-  const worker = fork(
-    join(__dirname, `joinWorker${extension}`),
-    [JSON.stringify(job)],
-    {
-      cwd: __dirname,
-      execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
-      timeout: TIME_LIMIT_MS,
-      killSignal: 'SIGKILL'
-    }
-  );
+  const worker = fork(join(__dirname, 'joinWorker.ts'), [JSON.stringify(job)], {
+    // So that tsx is found wherever the server was started.
+    cwd: __dirname,
+    execArgv: ['--require', 'tsx/cjs'],
+    timeout: TIME_LIMIT_MS,
+    killSignal: 'SIGKILL'
+  });
   return new Promise((resolve, reject) => {
     let answer: JoinAnswer | undefined;
     worker.on('message', (message: JoinAnswer) => (answer = message));

@@ -1,5 +1,5 @@
 /** The process that `join.ts` starts for one upload. */
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 
 import { Refusal } from '../http/refusal';
 import type { JoinAnswer, JoinJob } from './join';
@@ -8,7 +8,8 @@ import { writeMp4 } from './mp4/writeMp4';
 const answer = (message: JoinAnswer): unknown =>
   process.send?.(message, () => process.exit());
 
-setPriority(constants.priority.PRIORITY_LOW);
+// Only root may raise a priority, so one that is lower already stays.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 // Nobody is waiting once the server has gone.
 process.on('disconnect', () => process.exit(1));
 

@@ -59,18 +59,16 @@ export function postRoutes(
   { store }: ServerOptions
 ): void {
   app.get('/feed', async (request) => {
-    const query = parseInput(feedQuerySchema, request.query);
-    return readFeed(store, {
-      ...query,
-      viewer: await viewerId(store, request)
-    });
+    const { tab, page } = parseInput(feedQuerySchema, request.query);
+    const viewer = await viewerId(store, request);
+    return readFeed(store, { list: tab, page, viewer });
   });
 
   app.get('/users/:id/posts', async (request) => {
     const { page } = parseInput(pageQuerySchema, request.query);
     const viewer = await viewerId(store, request);
     const authorId = idIn(request);
-    return readFeed(store, { tab: 'latest', page, viewer, authorId });
+    return readFeed(store, { list: 'author', page, viewer, authorId });
   });
 
   app.post('/recordings', (request) => upload(store, request));

@@ -37,6 +37,25 @@ class AtomicAdapter extends SqliteAdapter {
   }
 }
 
+/** Fetches rows as arrays and names their values here, which is quicker than libsql doing so. */
+function adapt(statement: Database.Statement): SqliteStatement {
+  const names = statement.columns().map(({ name }) => name);
+  const toRow = (values: unknown) => {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  };
+  const reader = names.length > 0;
+  if (reader) statement.raw();
+  const all = (inputs: readonly unknown[]) => statement.all(inputs).map(toRow);
+  return {
+    reader,
+    all,
+    iterate: (inputs) => all(inputs).values(),
+    run: (inputs) => statement.run(inputs)
+  };
+}
+
 function connect(path: string): SqliteDatabase {
   const database = new Database(path);
   for (const pragma of PRAGMAS) database.exec(`pragma ${pragma}`);
@@ -45,8 +64,7 @@ function connect(path: string): SqliteDatabase {
   return {
     close: () => database.close(),
     prepare(sql) {
-      const statement =
-        statements.get(sql) ?? (database.prepare(sql) as SqliteStatement);
+      const statement = statements.get(sql) ?? adapt(database.prepare(sql));
       statements.set(sql, statement);
       return statement;
     }

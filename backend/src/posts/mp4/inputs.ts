@@ -34,7 +34,8 @@ export interface Sound {
 
 export interface Picture {
   codec: VideoCodec;
-  rotation: Rotation;
+  /** How the phone was held, and whether its camera mirrors. */
+  orientation: { rotation: Rotation; flip: boolean };
   decoderConfig: NonNullable<DecoderConfig>;
   maxPackets: number;
   /** In decoding order, with timestamps on the take's clock. */
@@ -122,7 +123,10 @@ export async function openPicture(
   return {
     codec,
     decoderConfig,
-    rotation: await track.getRotation(),
+    orientation: {
+      rotation: await track.getRotation(),
+      flip: await track.getFlip()
+    },
     maxPackets: packetCount,
     packets: packets(first)
   };

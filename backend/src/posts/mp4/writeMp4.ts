@@ -50,9 +50,12 @@ function addSound(output: Output, { track, seconds }: Sound): WriteUntil {
 }
 
 function addPicture(output: Output, picture: Picture) {
-  const { codec, rotation, decoderConfig, maxPackets, packets } = picture;
+  const { codec, orientation, decoderConfig, maxPackets, packets } = picture;
   const source = new EncodedVideoPacketSource(codec);
-  output.addVideoTrack(source, { rotation, maximumPacketCount: maxPackets });
+  output.addVideoTrack(source, {
+    ...orientation,
+    maximumPacketCount: maxPackets
+  });
   return async (writeSoundUntil: WriteUntil): Promise<void> => {
     for await (const packet of packets) {
       await writeSoundUntil(packet.timestamp);

@@ -47,12 +47,15 @@ export const postPageSchema = z.object({
 });
 export type PostPage = z.infer<typeof postPageSchema>;
 
+/** PostgreSQL cannot store a NUL. */
+const NO_NUL = /^[^\0]*$/;
+
 /** The text fields of `POST /recordings`, whose files are `audio` and, optionally, `video`. */
 export const uploadFieldsSchema = z.object({
   /** The take's id. Sending it again answers with the post that it already made. */
   recordingId: z.string().regex(/^[\w-]{1,64}$/),
-  name: recordingNameSchema,
-  presetName: displayNameSchema,
+  name: recordingNameSchema.regex(NO_NUL),
+  presetName: displayNameSchema.regex(NO_NUL),
   packId: contentIdSchema,
   /** When in the take the video's first frame was shot. Negative if the camera started first. */
   videoOffsetMs: z.coerce
