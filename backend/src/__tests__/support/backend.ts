@@ -128,7 +128,7 @@ async function startBackend(env, options, cleanUps) {
       readdirSync(store.mediaDir, { recursive: true }).filter((path) =>
         path.includes('.')
       ),
-    scratchFiles: () => readdirSync(store.scratchDir)
+    scratchFiles: (options) => readdirSync(store.scratchDir, options)
   };
 }
 
