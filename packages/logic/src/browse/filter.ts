@@ -11,7 +11,7 @@ import {
   STARTER_PACK_ID
 } from 'shared';
 
-import { indexForSearch, Match, search, type SearchIndex } from './search';
+import { indexForSearch, NAME_MATCH, search, type SearchIndex } from './search';
 import { wordsOf } from './words';
 
 export const PACK_SORTS = ['newest', 'name', 'bpm'] as const;
@@ -55,6 +55,7 @@ interface Entry {
   /** The pack's position in the search index. */
   at: number;
   genreAt: number;
+  isStarter: boolean;
   releasedMs: number;
   /** Numbers are padded, so that "Vol 2" comes before "Vol 10". */
   sortName: string;
@@ -80,6 +81,7 @@ export function indexPacks(packs: readonly Pack[]): PackIndex {
     pack,
     at,
     genreAt: GENRES.indexOf(pack.genre),
+    isStarter: pack.id === STARTER_PACK_ID,
     releasedMs: Date.parse(pack.releasedAt),
     sortName: (nameWords[at] ?? [])
       .join(' ')
@@ -100,6 +102,10 @@ export interface Browsed {
   isForgiving: boolean;
 }
 
+const NO_COUNTS = Object.fromEntries(
+  GENRES.map((genre) => [genre, 0])
+) as Browsed['counts'];
+
 export function browsePacks(
   index: PackIndex,
   { query, genres, isDownloadedOnly, minBpm, maxBpm }: PackFilter,
@@ -107,26 +113,26 @@ export function browsePacks(
   downloaded: Pick<ReadonlySet<string>, 'has'>
 ): Browsed {
   const { matches, isForgiving } = search(index.searchIndex, query);
+  const counts = { ...NO_COUNTS };
+  if (!matches) return { packs: [], counts, isForgiving };
+
   const isChosen = GENRES.map((g) => genres.length === 0 || genres.includes(g));
   const starterLeads = sort === 'newest' && !downloaded.has(STARTER_PACK_ID);
   const tally = GENRES.map(() => 0);
   const byName: Pack[] = [];
   const byGenre: Pack[] = [];
-  for (const { pack, at, genreAt } of index.sorted(sort)) {
-    const match = matches[at];
-    if (match === Match.none || pack.bpm < minBpm || pack.bpm > maxBpm)
-      continue;
+  for (const entry of index.sorted(sort)) {
+    const match = matches[entry.at];
+    if (!match) continue;
+    const { pack, genreAt } = entry;
+    if (pack.bpm < minBpm || pack.bpm > maxBpm) continue;
     if (isDownloadedOnly && !downloaded.has(pack.id)) continue;
     tally[genreAt] = (tally[genreAt] ?? 0) + 1;
     if (!isChosen[genreAt]) continue;
-    const group = match === Match.name ? byName : byGenre;
-    if (starterLeads && pack.id === STARTER_PACK_ID) group.unshift(pack);
+    const group = match === NAME_MATCH ? byName : byGenre;
+    if (starterLeads && entry.isStarter) group.unshift(pack);
     else group.push(pack);
   }
-  const counts = Object.fromEntries(GENRES.map((g, at) => [g, tally[at]]));
-  return {
-    packs: byName.concat(byGenre),
-    counts: counts as Record<Genre, number>,
-    isForgiving
-  };
+  GENRES.forEach((genre, at) => (counts[genre] = tally[at] ?? 0));
+  return { packs: byName.concat(byGenre), counts, isForgiving };
 }

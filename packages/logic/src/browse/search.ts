@@ -1,30 +1,24 @@
-/**
- * Search by name and genre. Each typed word is compared with the catalogue's
- * vocabulary, where a word is kept once however many packs share it.
- */
+/** Search by name and genre. Every typed word must be found in one or the other. */
 import { type Genre, GENRES, type Pack } from 'shared';
 
-import { isTypoOf, wordsOf } from './words';
+import {
+  type Phrase,
+  type Term,
+  termsWith,
+  type Vocabulary,
+  vocabularyOf
+} from './vocabulary';
+import { wordsOf } from './words';
 
-/** How a pack answers a query. A weaker match has a higher number. */
-export const Match = { name: 0, genre: 1, none: 2 } as const;
+/** How well a pack answers a query. */
+const NO_MATCH = 0;
+const GENRE_MATCH = 1;
+export const NAME_MATCH = 2;
 
 const OTHER_GENRE_NAMES: Partial<Record<Genre, string[]>> = {
   'drum-and-bass': ['drum n bass', 'drum bass', 'dnb', 'd&b'],
   'harder-styles': ['hardstyle']
 };
-
-interface Term {
-  text: string;
-  /** Positions in the catalogue. */
-  packs: number[];
-}
-
-interface Vocabulary {
-  words: Term[];
-  /** From each word to the end of its name, unspaced: "hifi" finds "Hi-Fi". */
-  runs: Term[];
-}
 
 export interface SearchIndex {
   packs: readonly Pack[];
@@ -32,36 +26,19 @@ export interface SearchIndex {
   genres: Vocabulary;
 }
 
-function vocabularyOf(phrases: [words: string[], packs: number[]][]) {
-  const words = new Map<string, Term>();
-  const runs = new Map<string, Term>();
-  const add = (terms: Map<string, Term>, text: string, packs: number[]) => {
-    const term = terms.get(text) ?? { text, packs: [] };
-    for (const at of packs) term.packs.push(at);
-    terms.set(text, term);
-  };
-  for (const [phrase, packs] of phrases) {
-    phrase.forEach((word, at) => {
-      add(words, word, packs);
-      if (at < phrase.length - 1) add(runs, phrase.slice(at).join(''), packs);
-    });
-  }
-  return { words: [...words.values()], runs: [...runs.values()] };
-}
-
 /** `nameWords` holds each pack's name as `wordsOf` gives it. */
 export function indexForSearch(
   packs: readonly Pack[],
   nameWords: string[][]
 ): SearchIndex {
-  const genrePhrases = GENRES.flatMap((genre) => {
-    const members = packs.flatMap((pack, at) =>
-      pack.genre === genre ? at : []
-    );
-    return [genre, ...(OTHER_GENRE_NAMES[genre] ?? [])].map(
-      (name): [string[], number[]] => [wordsOf(name), members]
-    );
-  });
+  const members = new Map(GENRES.map((genre) => [genre, [] as number[]]));
+  packs.forEach(({ genre }, at) => members.get(genre)?.push(at));
+  const genrePhrases = [...members].flatMap(([genre, positions]) =>
+    [genre, ...(OTHER_GENRE_NAMES[genre] ?? [])].map((name): Phrase => [
+      wordsOf(name),
+      positions
+    ])
+  );
   return {
     packs,
     names: vocabularyOf(nameWords.map((words, at) => [words, [at]])),
@@ -69,62 +46,64 @@ export function indexForSearch(
   };
 }
 
-function termsWith(
-  { words, runs }: Vocabulary,
-  typed: string,
-  allowsTypo: boolean
-): Term[] {
-  const isWord = ({ text }: Term): boolean =>
-    text.includes(typed) || (allowsTypo && isTypoOf(typed, text));
-  return words
-    .filter(isWord)
-    .concat(runs.filter(({ text }) => text.startsWith(typed)));
+/** A pack matches as its weakest word does. Returns how many marks were made. */
+function mark(
+  next: Uint8Array,
+  soFar: Uint8Array,
+  terms: Term[],
+  match: number
+): number {
+  let marks = 0;
+  for (const { packs } of terms) {
+    for (const at of packs) {
+      const earlier = soFar[at] ?? NO_MATCH;
+      if (earlier === NO_MATCH) continue;
+      next[at] = Math.min(earlier, match);
+      marks++;
+    }
+  }
+  return marks;
 }
 
-/** Every word must be found. A pack matches as its weakest word does. */
+/** Null when no pack has all of the words. */
 function matchWords(
   { packs, names, genres }: SearchIndex,
   words: string[],
   allowsTypo: boolean
-): Uint8Array {
-  const matches = new Uint8Array(packs.length);
-  const found = new Uint8Array(packs.length);
-  const mark = (terms: Term[], match: number): void => {
-    for (const term of terms) for (const at of term.packs) found[at] = match;
-  };
+): Uint8Array | null {
+  let matches = new Uint8Array(packs.length).fill(NAME_MATCH);
   for (const word of words) {
-    // A genre's own name is never a typo: "trap" must not bring trance.
-    const isGenreName = genres.words.some(({ text }) => text === word);
-    const isLoose = allowsTypo && !isGenreName;
-    found.fill(Match.none);
-    mark(termsWith(genres, word, isLoose), Match.genre);
-    mark(termsWith(names, word, isLoose), Match.name);
-    for (let at = 0; at < matches.length; at++) {
-      matches[at] = Math.max(matches[at] ?? 0, found[at] ?? 0);
-    }
+    // A genre's own name is never a typo: "trap" must not bring "Trip".
+    const isLoose =
+      allowsTypo && !genres.words.some(({ text }) => text === word);
+    const next = new Uint8Array(packs.length);
+    const marks =
+      mark(next, matches, termsWith(genres, word, isLoose), GENRE_MATCH) +
+      mark(next, matches, termsWith(names, word, isLoose), NAME_MATCH);
+    if (marks === 0) return null;
+    matches = next;
   }
   return matches;
 }
 
 export interface Found {
-  /** A `Match` for each pack, by its position. */
-  matches: Uint8Array;
+  /** How well each pack matches, by its position, 0 for not. Null if none does. */
+  matches: Uint8Array | null;
   /** Nothing matched as typed, so typos were forgiven. */
   isForgiving: boolean;
 }
 
 export function search(index: SearchIndex, query: string): Found {
-  const words = [...new Set(wordsOf(query))];
+  const words = wordsOf(query);
   const symbols = query.trim();
   if (words.length === 0 && symbols) {
     // Punctuation or emoji alone can only mean a name that has just that.
     const matches = Uint8Array.from(index.packs, ({ name }) =>
-      name.includes(symbols) ? Match.name : Match.none
+      name.includes(symbols) ? NAME_MATCH : NO_MATCH
     );
     return { matches, isForgiving: false };
   }
   const exact = matchWords(index, words, false);
-  return exact.includes(Match.name) || exact.includes(Match.genre)
-    ? { matches: exact, isForgiving: false }
-    : { matches: matchWords(index, words, true), isForgiving: true };
+  const matches = exact ?? matchWords(index, words, true);
+  return { matches, isForgiving: matches !== exact };
 }

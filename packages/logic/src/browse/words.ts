@@ -3,6 +3,8 @@
  * React Native's Babel preset spells the property escapes out for Hermes.
  */
 
+/** Most names and queries, which need no more than splitting. */
+const PLAIN_WORDS = /^[a-z\d]+( [a-z\d]+)*$/i;
 const NOT_ASCII = /[^ -~]/;
 const MARKS = /\p{M}/gu;
 const APOSTROPHES = /['`´‘’ʼ]/g;
@@ -25,7 +27,7 @@ const UNSPLIT = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 function fold(text: string): string {
   const joined = text.replace(APOSTROPHES, '');
-  // Most names are ASCII, and on a phone `normalize` is a call into the system.
+  // On a phone `normalize` is a call into the system.
   if (!NOT_ASCII.test(joined)) return joined.toLowerCase();
   return joined
     .normalize('NFKD')
@@ -36,6 +38,7 @@ function fold(text: string): string {
 
 /** Single letters that only punctuation parts, as in "d&b", are one word. */
 export function wordsOf(text: string): string[] {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase().split(' ');
   return fold(text)
     .split(/\s+/)
     .flatMap((chunk) => {

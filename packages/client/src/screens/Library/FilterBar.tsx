@@ -14,13 +14,10 @@ import type { Library } from './useLibrary';
 
 export interface FilterBarProps {
   library: Library;
-  isSidebar: boolean;
+  hasRoom: boolean;
 }
 
-export function FilterBar({
-  library,
-  isSidebar
-}: FilterBarProps): ReactElement {
+export function FilterBar({ library, hasRoom }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const choices = useChoices();
@@ -47,10 +44,13 @@ export function FilterBar({
           ]}
         />
       </Row>
-      <ScrollView keyboardShouldPersistTaps='handled' style={styles.chips}>
+      <ScrollView
+        keyboardShouldPersistTaps='handled'
+        style={styles.chips}
+        contentContainerStyle={styles.chipsContent}>
         <GenreChips
           counts={isLoading ? undefined : library.counts}
-          hasRoom={isSidebar}
+          hasRoom={hasRoom}
         />
       </ScrollView>
       <Row style={styles.status}>
@@ -90,7 +90,9 @@ export function FilterBar({
 const styles = StyleSheet.create({
   search: { alignItems: 'stretch', marginBottom: SPACE.sm },
   refine: { width: 48, borderWidth: 1, borderRadius: RADIUS.card },
-  chips: { flexGrow: 0 },
+  chips: { flexGrow: 0, marginRight: -SPACE.lg },
+  chipsContent: { paddingRight: SPACE.lg },
   status: { flexWrap: 'wrap', gap: 0 },
-  toggle: { marginLeft: 'auto' }
+  // Its label breaks in two before the whole switch takes another line.
+  toggle: { flexGrow: 1, width: 132, justifyContent: 'flex-end' }
 });

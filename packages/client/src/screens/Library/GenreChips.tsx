@@ -8,13 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { type Genre, GENRES } from 'shared';
 
-import { Chip, IconButton, Row } from '../../components';
-import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
+import { Chip, IconButton } from '../../components';
+import { RADIUS, SPACE, useTheme } from '../../theme';
 import { choose, toggleGenre, useChoices } from './filterState';
 import { refocus } from './refocus';
 
 /** The rail gets a line of its own when less than this is left beside the chosen. */
-const MIN_RAIL_WIDTH = 140;
+const MIN_RAIL_WIDTH = 88;
+const CHIP_GAP = 6;
 
 interface GenreChipProps {
   genre: Genre;
@@ -93,6 +94,16 @@ export function GenreChips({ counts, hasRoom }: GenreChipsProps): ReactElement {
       role='group'
       aria-label={t('library.filter.genres')}
       style={styles.wrap}>
+      {!hasRoom && (
+        <IconButton
+          testID='all-genres'
+          icon={isUnfolded ? 'up' : 'down'}
+          label={t('library.filter.allGenres')}
+          aria-expanded={isUnfolded}
+          onPress={() => setIsUnfolded(!isUnfolded)}
+          style={[styles.fold, { backgroundColor: colors.wash }]}
+        />
+      )}
       {(showsAll ? GENRES : genres).map(chipOf)}
       {limitsBpm({ minBpm, maxBpm }) && (
         <Chip
@@ -102,38 +113,25 @@ export function GenreChips({ counts, hasRoom }: GenreChipsProps): ReactElement {
           onPress={() => choose(ANY_BPM)}
         />
       )}
-      {!hasRoom && (
-        <Row style={[styles.rest, !isUnfolded && styles.withRail]}>
-          {!isUnfolded && (
-            <ScrollView
-              ref={rail}
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps='handled'
-              style={styles.rail}
-              contentContainerStyle={styles.railContent}>
-              {others.map(chipOf)}
-            </ScrollView>
-          )}
-          <IconButton
-            testID='all-genres'
-            icon={isUnfolded ? 'up' : 'down'}
-            label={t('library.filter.allGenres')}
-            aria-expanded={isUnfolded}
-            onPress={() => setIsUnfolded(!isUnfolded)}
-            style={[styles.fold, { backgroundColor: colors.wash }]}
-          />
-        </Row>
+      {!showsAll && (
+        <ScrollView
+          ref={rail}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps='handled'
+          style={styles.rail}
+          contentContainerStyle={styles.railContent}>
+          {others.map(chipOf)}
+        </ScrollView>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs + 2 },
-  rest: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.xs + 2 },
-  withRail: { width: MIN_RAIL_WIDTH },
-  rail: { flex: 1, borderRadius: TARGET / 2 },
-  railContent: { gap: SPACE.xs + 2 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
+  // The rail runs through the screen's margin, which shows that it goes on.
+  rail: { flexGrow: 1, width: MIN_RAIL_WIDTH, marginRight: -SPACE.lg },
+  railContent: { gap: CHIP_GAP, paddingRight: SPACE.lg },
   fold: { borderRadius: RADIUS.pill }
 });

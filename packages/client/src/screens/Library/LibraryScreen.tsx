@@ -15,7 +15,7 @@ import { scanPacks } from '../../data/packs';
 import { useIsOnline } from '../../lib/connection';
 import { SPACE } from '../../theme';
 import { FilterBar } from './FilterBar';
-import { SIDEBAR_FROM_WIDTH, SIDEBAR_WIDTH } from './layout';
+import { screenLayout, SIDEBAR_WIDTH } from './layout';
 import { PackGrid } from './PackGrid';
 import { stopPreview, usePreview, usePreviewsEndOnLeaving } from './preview';
 import { type Library, useLibrary } from './useLibrary';
@@ -48,7 +48,7 @@ function Notice({ library }: { library: Library }): ReactElement | null {
 export function LibraryScreen(): ReactElement {
   const library = useLibrary();
   const [size, handleLayout] = useSize();
-  const isSidebar = size !== null && size.width >= SIDEBAR_FROM_WIDTH;
+  const layout = size && screenLayout(size.width, size.height);
   const { packs } = library;
 
   usePreviewsEndOnLeaving();
@@ -59,18 +59,17 @@ export function LibraryScreen(): ReactElement {
   }, [packs]);
 
   return (
-    <Fill onLayout={handleLayout} style={isSidebar && styles.sideBySide}>
-      {size && (
+    <Fill
+      onLayout={handleLayout}
+      style={layout?.isSidebar && styles.sideBySide}>
+      {layout && (
         <>
-          <View style={[styles.filter, isSidebar && styles.sidebar]}>
-            <FilterBar library={library} isSidebar={isSidebar} />
+          <View style={[styles.filter, layout.isSidebar && styles.sidebar]}>
+            <FilterBar library={library} hasRoom={layout.hasRoom} />
           </View>
-          <Fill style={isSidebar && styles.besideSidebar}>
+          <Fill style={layout.isSidebar && styles.besideSidebar}>
             <Notice library={library} />
-            <PackGrid
-              library={library}
-              width={size.width - (isSidebar ? SIDEBAR_WIDTH : 0)}
-            />
+            <PackGrid library={library} width={layout.gridWidth} />
           </Fill>
         </>
       )}
@@ -81,7 +80,7 @@ export function LibraryScreen(): ReactElement {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   filter: { flexShrink: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
-  sidebar: { width: SIDEBAR_WIDTH, paddingRight: 0 },
+  sidebar: { width: SIDEBAR_WIDTH },
   besideSidebar: { paddingTop: SPACE.xs },
   notice: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md }
 });

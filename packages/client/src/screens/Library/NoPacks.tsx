@@ -9,7 +9,7 @@ import { CARD_GAP, type GridLayout } from './layout';
 import { PlaceholderCard } from './PackCard';
 import type { Library } from './useLibrary';
 
-const PLACEHOLDER_ROWS = 3;
+const PLACEHOLDER_ROWS = 4;
 const ICONS = { offline: 'offline', failed: 'alert', bare: 'library' } as const;
 
 export interface NoPacksProps {

@@ -19,7 +19,7 @@ export interface PackCardProps {
 
 export const PackCard = memo(function PackCard({
   pack,
-  layout: { cardWidth, cardHeight, coverHeight }
+  layout: { cardWidth, cardHeight, coverHeight, isStacked }
 }: PackCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export const PackCard = memo(function PackCard({
           <Text variant='title' numberOfLines={1}>
             {pack.name}
           </Text>
-          <View style={styles.meta}>
+          <View style={!isStacked && styles.meta}>
             <Text
               variant='secondary'
               tone='muted'
@@ -49,8 +49,8 @@ export const PackCard = memo(function PackCard({
               style={styles.genre}>
               {genre}
             </Text>
-            <Text variant='secondary' tone='muted'>
-              {` · ${tempo}`}
+            <Text variant='secondary' tone='muted' style={styles.tempo}>
+              {isStacked ? tempo : ` · ${tempo}`}
             </Text>
           </View>
         </Fill>
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   },
   meta: { flexDirection: 'row' },
   genre: { flexShrink: 1 },
+  tempo: { flexShrink: 0 },
   faint: { opacity: 0.55 },
   line: { height: SPACE.md, borderRadius: RADIUS.pill }
 });

@@ -1,16 +1,38 @@
 /** Library's geometry, from a small phone to a tablet. */
 import { SPACE } from '../../theme/tokens';
 
-/** From this width the filter stands beside the grid. */
-export const SIDEBAR_FROM_WIDTH = 660;
-export const SIDEBAR_WIDTH = 324;
+const WIDE_FROM = 660;
+const TALL_FROM = 520;
+/** More than an upright tablet reaches with its keyboard open. */
+const SIDEWAYS_ASPECT = 1.5;
+export const SIDEBAR_WIDTH = 340;
+
+export interface ScreenLayout {
+  /** The filter stands beside the grid. */
+  isSidebar: boolean;
+  /** All 14 genres fit without crowding out the packs. */
+  hasRoom: boolean;
+  gridWidth: number;
+}
+
+export function screenLayout(width: number, height: number): ScreenLayout {
+  const isWide = width >= WIDE_FROM;
+  const isSidebar = isWide && width > SIDEWAYS_ASPECT * height;
+  return {
+    isSidebar,
+    hasRoom: isWide && height >= TALL_FROM,
+    gridWidth: isSidebar ? width - SIDEBAR_WIDTH : width
+  };
+}
 
 export const CARD_GAP = SPACE.md;
 const MIN_CARD_WIDTH = 160;
 const MAX_COLUMNS = 5;
 const COVER_ASPECT = 0.92;
-/** A card's name and the line under it, at the usual text size. */
-const CAPTION_TEXT_HEIGHT = 38;
+/** Of a line of a card's text, at the usual text size. */
+const LINE_HEIGHT = 19;
+/** A narrower card gives genre and tempo a line each. */
+const MIN_ONE_LINE_WIDTH = 150;
 const MAX_FONT_SCALE = 2;
 /** From this text size a phone shows one card a row, so names stay whole. */
 const LARGE_FONT_SCALE = 1.5;
@@ -19,6 +41,7 @@ export interface GridLayout {
   columns: number;
   cardWidth: number;
   coverHeight: number;
+  isStacked: boolean;
   /** The same for every card, so the list can place rows without measuring. */
   cardHeight: number;
 }
@@ -31,11 +54,14 @@ export function gridLayout(width: number, fontScale: number): GridLayout {
   const columns = Math.min(Math.max(fitting, fewest), MAX_COLUMNS);
   const cardWidth = Math.floor(span / columns) - CARD_GAP;
   const coverHeight = Math.round(Math.min(cardWidth, 240) * COVER_ASPECT);
-  const captionHeight = Math.ceil(CAPTION_TEXT_HEIGHT * scale) + 2 * SPACE.md;
+  const isStacked = cardWidth < MIN_ONE_LINE_WIDTH * scale;
+  const textHeight = (isStacked ? 3 : 2) * LINE_HEIGHT * scale;
+  const captionHeight = Math.ceil(textHeight) + 2 * SPACE.md;
   return {
     columns,
     cardWidth,
     coverHeight,
+    isStacked,
     cardHeight: coverHeight + captionHeight
   };
 }
