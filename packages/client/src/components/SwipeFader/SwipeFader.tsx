@@ -73,7 +73,6 @@ export function SwipeFader(props: SwipeFaderProps): ReactElement {
   }, [value, heard, position]);
 
   const change = useLatestCallback((next: number) => {
-    if (next === heard.getState()) return;
     props.onChange(next);
     heard.setState(next, true);
   });

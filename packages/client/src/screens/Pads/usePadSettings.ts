@@ -1,6 +1,7 @@
 /** One pad's settings while they are edited: heard at once, and kept. */
 import { useState } from 'react';
 import type { PadSettings } from 'shared';
+import { shallow } from 'zustand/shallow';
 
 import type { Instrument } from '../../audio';
 import type { Tuning } from './tuning';
@@ -24,10 +25,11 @@ export function usePadSettings(
   const [changed, setChanged] = useState(tuning.changedPad(slot));
   // Not from `changed`: a second finger may edit before the first is rendered.
   const latest = (): PadSettings => tuning.changedPad(slot) ?? packs;
-  const apply = (next: PadSettings | undefined): void => {
-    instrument.setPadSettings(slot, next ?? packs);
-    tuning.keepPad(slot, next);
-    setChanged(next);
+  const apply = (next: PadSettings): void => {
+    instrument.setPadSettings(slot, next);
+    const kept = shallow(next, packs) ? undefined : next;
+    tuning.keepPad(slot, kept);
+    setChanged(kept);
   };
   return {
     settings: changed ?? packs,
@@ -35,6 +37,6 @@ export function usePadSettings(
     audition: (change) =>
       instrument.setPadSettings(slot, { ...latest(), ...change }),
     edit: (change) => apply({ ...latest(), ...change }),
-    reset: () => apply(undefined)
+    reset: () => apply(packs)
   };
 }
