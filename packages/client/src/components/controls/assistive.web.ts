@@ -1,5 +1,5 @@
 /** The same for a browser's screen readers, and for a control that has the focus. */
-import type { KeyboardEvent, MouseEvent } from 'react';
+import type { KeyboardEvent, MouseEvent, TouchEvent } from 'react';
 
 import type { SecondAction } from './assistive.ts';
 
@@ -15,8 +15,21 @@ function preventClick(event: KeyboardEvent): void {
   if (event.key === 'Enter' || event.key === ' ') event.preventDefault();
 }
 
+/**
+ * A tap ends in a click on whatever is under the finger by then, which may be
+ * the next screen. This view may be gone, so React would not hear the lift.
+ */
+function preventLateClick({ target }: TouchEvent): void {
+  target.addEventListener(
+    'touchend',
+    (event) => event.cancelable && event.preventDefault(),
+    { once: true }
+  );
+}
+
 export function pressProps(onPress: () => void): object {
   return {
+    onTouchStart: preventLateClick,
     onKeyDown: preventClick,
     onKeyUp: preventClick,
     onClick({ nativeEvent }: MouseEvent<Element, PointerEvent>): void {
