@@ -67,7 +67,8 @@ export class Output {
     // This call may be inside the gesture that an earlier one lacked.
     if (this.isHeld) this.context.resume().catch(() => undefined);
     const isOnItsWay = this.pendingChanges > 0 && !this.isAsleep;
-    return this.isRunning || isOnItsWay ? this.changes : this.activate();
+    const isAwake = this.isRunning && !this.isHeld && !this.isAsleep;
+    return isAwake || isOnItsWay ? this.changes : this.activate();
   }
 
   /** Resolves once every start and suspension asked for so far has been tried. */

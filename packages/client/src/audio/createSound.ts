@@ -1,6 +1,6 @@
 /** Puts the parts together, and keeps to one open preset and one playback at a time. */
 import {
-  createEngineState,
+  createDeckState,
   indexReplay,
   NEUTRAL_EFFECTS,
   wholeSample,
@@ -72,7 +72,7 @@ export function createSound(platform: AudioPlatform): Sound {
         ...pad,
         frames: samples[slot]?.length ?? 0
       }));
-      const state = createEngineState(preset.bpm, pads, effects);
+      const state = createDeckState(preset.bpm, pads, effects);
       const nowMs = () => platform.nowMs();
       const made = new LiveInstrument(output, nowMs, preset, samples, state);
       if (opening !== latestOpening) made.close();

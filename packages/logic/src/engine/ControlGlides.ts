@@ -1,7 +1,12 @@
 /** Every control as a glide, moved by the commands that set it. */
+import { SAMPLE_RATE_HZ } from 'shared';
+
 import type { ControlCommand, Controls } from './controls';
-import { MAX_CUTOFF_HZ, MIN_CUTOFF_HZ } from './curves';
+import { MIN_CUTOFF_HZ } from './curves';
 import { Glide } from './Glide';
+
+/** A low-pass set this high changes nothing. Its cutoff glides in cents from here. */
+export const LOWPASS_BYPASS_HZ = SAMPLE_RATE_HZ / 2;
 
 /** Time constants: 8 ms for a level, 20 ms for a cutoff, which clicks more easily. */
 const LEVEL_FRAMES = 384;
@@ -10,7 +15,7 @@ const CUTOFF_FRAMES = 960;
 function centsFromOpen(filter: Controls['filter']): [number, number] {
   if (!filter) return [0, 0];
   return [
-    1200 * Math.log2(filter.lowpassHz / MAX_CUTOFF_HZ),
+    1200 * Math.log2(filter.lowpassHz / LOWPASS_BYPASS_HZ),
     1200 * Math.log2(filter.highpassHz / MIN_CUTOFF_HZ)
   ];
 }

@@ -10,6 +10,14 @@ interface Leg {
   to: number;
 }
 
+/** What is left of a glide: its value at a frame, and the moves that lead on from it. */
+export interface Course {
+  frame: number;
+  value: number;
+  moves: { frame: number; to: number }[];
+  timeConstantFrames: number;
+}
+
 /** A leg is over, to within a millionth, after this many time constants. */
 const SETTLED_AFTER = 14;
 
@@ -28,11 +36,6 @@ export class Glide {
     return this.last.to;
   }
 
-  /** Of the targets not yet forgotten. */
-  get lowest(): number {
-    return Math.min(...this.legs.map((leg) => leg.to));
-  }
-
   /** Moves come in time order. */
   moveTo(to: number, frame: number): void {
     this.legs.push({ frame, from: this.along(this.last, frame), to });
@@ -42,13 +45,15 @@ export class Glide {
     while (this.legs[1] && this.legs[1].frame <= frame) this.legs.shift();
   }
 
-  /** The value at `frame`, then the moves that lead on from it. Forgets earlier ones. */
-  from(frame: number): { value: number; moves: Omit<Leg, 'from'>[] } {
-    this.forgetBefore(frame);
-    const [current, ...moves] = this.legs;
+  from(frame: number): Course {
+    const current =
+      this.legs.findLast((leg) => leg.frame <= frame) ?? this.legs[0];
+    const moves = this.legs.slice(this.legs.indexOf(current) + 1);
     const value = this.along(current, frame);
     const isMoving = value !== current.to;
     return {
+      frame,
+      timeConstantFrames: this.timeConstantFrames,
       value,
       moves: isMoving ? [{ frame, to: current.to }, ...moves] : moves
     };

@@ -6,7 +6,7 @@ import { SLOT_COUNT, type CommandOf } from 'shared';
 
 import { ONCE } from './actions';
 import { CUT_LEAD_FRAMES, FADE_FRAMES } from './frames';
-import type { EngineState, Stage, Voice, WaitingLoop } from './state';
+import type { DeckState, Stage, Voice, WaitingLoop } from './state';
 import { positionAt } from './tape';
 
 export const MAX_VOICES = 16;
@@ -22,7 +22,7 @@ export class StageEdit {
   private readonly position: number;
 
   constructor(
-    private readonly state: EngineState,
+    private readonly state: DeckState,
     stage: Stage,
     private readonly frame: number,
     private readonly isLive: boolean

@@ -8,16 +8,16 @@ import { settleClock } from './clock';
 import { controlsAfter } from './controls';
 import { BLOCK_FRAMES } from './frames';
 import { withoutEnded } from './StageEdit';
-import type { EngineState } from './state';
+import type { DeckState } from './state';
 import { positionAt, tapeFrom } from './tape';
 
 export interface CaughtUp {
-  state: EngineState;
+  state: DeckState;
   /** What has become the past since the last call, in time order. */
   played: Command[];
 }
 
-export function catchUp(state: EngineState, frame: number): CaughtUp {
+export function catchUp(state: DeckState, frame: number): CaughtUp {
   const isDue = (timed: { frame: number }) => timed.frame >= frame;
   const played = state.firm.filter((command) => !isDue(command));
   let { stage } = state;
@@ -29,7 +29,7 @@ export function catchUp(state: EngineState, frame: number): CaughtUp {
   // A planned cut may lie a little after its moment, when it waits for a fade-in.
   const delayed = played.filter(isDue);
 
-  const next: EngineState = {
+  const next: DeckState = {
     ...state,
     stage: withoutEnded(stage, positionAt(state.tape, frame)),
     // With a block to spare, a beat just past keeps the frame that it played on.

@@ -27,7 +27,7 @@ const MAX_STARTS = 48;
 /** Each is an event on every voice's rate, where a phone has room for 64. */
 const MAX_RATE_CHANGES = 32;
 
-/** Frames count from the start of the run-up. */
+/** Frames count from one block before the run-up, in which carried voices are cued. */
 export interface Chunk {
   runUpFrames: number;
   /** With the run-up. */
@@ -64,23 +64,24 @@ function bordersOf({ spans, tape, frames }: Replay, fromFrame: number) {
 
 export function chunkFrom(replay: Replay, fromFrame: number): Chunk {
   const { runUpFrame, toFrame } = bordersOf(replay, fromFrame);
+  const zeroFrame = runUpFrame - BLOCK_FRAMES;
   const glideFrame = Math.max(0, runUpFrame - GLIDE_FRAMES);
   const listed = replay.commands.slice(
     commandIndexAt(replay, glideFrame),
     commandIndexAt(replay, toFrame)
   );
   const commands = [...carriedStarts(replay, runUpFrame), ...listed].map(
-    (command) => ({ ...command, frame: command.frame - runUpFrame })
+    (command) => ({ ...command, frame: command.frame - zeroFrame })
   );
   return {
-    runUpFrames: fromFrame - runUpFrame,
-    frames: toFrame - runUpFrame,
+    runUpFrames: fromFrame - zeroFrame,
+    frames: toFrame - zeroFrame,
     controls: controlsAt(replay, glideFrame),
     controlCommands: commands.filter(
       (command) => command.type !== 'start' && command.type !== 'cut'
     ),
     voiceCommands: commands
       .filter((command) => command.type === 'start' || command.type === 'cut')
-      .filter((command) => command.frame >= 0)
+      .filter((command) => command.frame >= BLOCK_FRAMES)
   };
 }

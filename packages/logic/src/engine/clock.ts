@@ -3,7 +3,7 @@ import type { Pattern, SceneIndex } from 'shared';
 
 import { slotOf } from './curves';
 import { framesToMs, sharedFrame } from './frames';
-import { EMPTY_STAGE, type EngineState } from './state';
+import { EMPTY_STAGE, type DeckState } from './state';
 import { frameAt, positionAt } from './tape';
 
 export const BEATS_PER_BAR = 4;
@@ -21,7 +21,7 @@ export type GridPoint =
     };
 
 /** Starts the clock for the first thing that needs it, and rests it after the last. */
-export function settleClock(state: EngineState, frame: number): EngineState {
+export function settleClock(state: DeckState, frame: number): DeckState {
   const { stage, backing } = state;
   const isNeeded =
     state.isMetronomeOn ||
@@ -42,19 +42,19 @@ export function settleClock(state: EngineState, frame: number): EngineState {
 }
 
 /** Beats since beat 1, with the fraction. Null while the clock rests. */
-function beatsAt(state: EngineState, frame: number): number | null {
+function beatsAt(state: DeckState, frame: number): number | null {
   if (state.origin === null) return null;
   return (positionAt(state.tape, frame) - state.origin) / state.beatFrames;
 }
 
 /** The time since beat 1, as it would be at pitch 0. */
-export function clockMsAt(state: EngineState, frame: number): number | null {
+export function clockMsAt(state: DeckState, frame: number): number | null {
   const beats = beatsAt(state, frame);
   return beats === null ? null : framesToMs(beats * state.beatFrames);
 }
 
 export function playheadAt(
-  state: EngineState,
+  state: DeckState,
   scene: SceneIndex,
   frame: number
 ): number | null {
@@ -70,7 +70,7 @@ function beatOfStep(step: number, { swing }: Pattern): number {
 
 /** The beats and the filled steps from one frame up to another, in no order. */
 export function gridBetween(
-  state: EngineState,
+  state: DeckState,
   fromFrame: number,
   untilFrame: number
 ): GridPoint[] {

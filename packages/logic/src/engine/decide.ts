@@ -6,10 +6,10 @@ import type { EngineAction } from './actions';
 import { settleClock } from './clock';
 import { controlsFor } from './controls';
 import { StageEdit } from './StageEdit';
-import type { EngineState, Outcome } from './state';
+import type { DeckState, Outcome } from './state';
 
 function touch(
-  state: EngineState,
+  state: DeckState,
   edit: StageEdit,
   { type, slot }: Extract<EngineAction, { type: 'hit' | 'slide' | 'rejoin' }>
 ): void {
@@ -20,7 +20,7 @@ function touch(
   else if (type === 'hit') edit.silence(slot);
 }
 
-function stopAll(state: EngineState, edit: StageEdit): EngineState {
+function stopAll(state: DeckState, edit: StageEdit): DeckState {
   state.pads.forEach((_, slot) => edit.silence(slot));
   return {
     ...state,
@@ -32,19 +32,19 @@ function stopAll(state: EngineState, edit: StageEdit): EngineState {
 }
 
 function adjust(
-  state: EngineState,
-  changes: Partial<Pick<EngineState, 'pads' | 'effects'>>
-): EngineState {
+  state: DeckState,
+  changes: Partial<Pick<DeckState, 'pads' | 'effects'>>
+): DeckState {
   const { pads, effects, sent } = { ...state, ...changes };
   const wanted = controlsFor(pads, effects, sent.controls.filter !== null);
   return { ...state, pads, effects, wanted };
 }
 
 function apply(
-  state: EngineState,
+  state: DeckState,
   edit: StageEdit,
   action: EngineAction
-): EngineState {
+): DeckState {
   switch (action.type) {
     case 'hit':
     case 'slide':
@@ -89,12 +89,12 @@ function apply(
 }
 
 export function decide(
-  state: EngineState,
+  state: DeckState,
   action: EngineAction,
   frame: number
 ): Outcome {
   const edit = new StageEdit(state, state.stage, frame, true);
-  const next: EngineState = {
+  const next: DeckState = {
     ...apply(state, edit, action),
     stage: edit.stage,
     firm: [...state.firm, ...edit.commands],

@@ -7,16 +7,16 @@ export * from './ControlGlides';
 export * from './curves';
 export * from './decide';
 export * from './frames';
-export type { Glide } from './Glide';
+export type { Course, Glide } from './Glide';
 export * from './lights';
 export * from './plan';
 export * from './replay';
 export { MAX_VOICES } from './StageEdit';
 export {
-  createEngineState,
+  createDeckState,
   isAtRest,
   slotsToArm,
-  type EngineState,
+  type DeckState,
   type KitPad
 } from './state';
 export * from './waves';

@@ -6,7 +6,7 @@ import { SAMPLE_RATE_HZ } from 'shared';
 
 import { mixGain, sceneOfSlot } from './curves';
 import { framesToMs } from './frames';
-import type { EngineState } from './state';
+import type { DeckState } from './state';
 import { positionAt } from './tape';
 
 /** The wall clock and the audio clock drift apart, so a snapshot is renewed this often. */
@@ -42,7 +42,7 @@ export interface Lights {
   isSounding: boolean;
 }
 
-function silencedPads({ pads, effects }: EngineState): boolean[] {
+function silencedPads({ pads, effects }: DeckState): boolean[] {
   return pads.map(
     (pad, slot) =>
       pad.inCrossfade &&
@@ -51,7 +51,7 @@ function silencedPads({ pads, effects }: EngineState): boolean[] {
 }
 
 export function lightsAt(
-  state: EngineState,
+  state: DeckState,
   frame: number,
   nowMs: number
 ): Lights {
@@ -89,7 +89,7 @@ export function lightsAt(
 }
 
 /** Differs whenever the last snapshot has gone out of date. */
-export function lightsVersion(state: EngineState, frame: number): string {
+export function lightsVersion(state: DeckState, frame: number): string {
   const { stage, origin } = state;
   return [
     stage.voices.map(({ start }) => start.voice),

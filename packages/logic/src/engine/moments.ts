@@ -5,18 +5,18 @@ import type { Click } from './actions';
 import { BEATS_PER_BAR, gridBetween, type GridPoint } from './clock';
 import { FADE_FRAMES } from './frames';
 import { StageEdit, voiceId } from './StageEdit';
-import type { EngineState, Moment, Stage, Voice, WaitingLoop } from './state';
+import type { DeckState, Moment, Stage, Voice, WaitingLoop } from './state';
 import { frameAt } from './tape';
 
 /** A loop's sample is not made to end, so a step that plays it once fades it out. */
-function tailFrame(state: EngineState, voice: Voice): number {
+function tailFrame(state: DeckState, voice: Voice): number {
   const { slot, loops } = voice.start;
   if (loops || state.pads[slot]?.mode !== 'loop') return Infinity;
   return frameAt(state.tape, voice.endPosition) - FADE_FRAMES;
 }
 
 function join(
-  state: EngineState,
+  state: DeckState,
   edit: StageEdit,
   { slot, why }: WaitingLoop,
   beat: number
@@ -32,7 +32,7 @@ function join(
   edit.play(slot, { offsetFrames, loops: true, fadesIn });
 }
 
-function clicks(state: EngineState, beat: number, frame: number): Click[] {
+function clicks(state: DeckState, beat: number, frame: number): Click[] {
   const isCountIn = state.backing !== null && beat < state.backing.fromBeat;
   if (!state.isMetronomeOn && !isCountIn) return [];
   const voice = voiceId(frame, SLOT_COUNT, false);
@@ -42,7 +42,7 @@ function clicks(state: EngineState, beat: number, frame: number): Click[] {
 
 /** Stolen loops come last, so that they take only a voice that is really free. */
 function momentAt(
-  state: EngineState,
+  state: DeckState,
   stage: Stage,
   frame: number,
   points: GridPoint[]
@@ -74,7 +74,7 @@ function momentAt(
 }
 
 export function momentsBetween(
-  state: EngineState,
+  state: DeckState,
   fromFrame: number,
   untilFrame: number
 ): Moment[] {

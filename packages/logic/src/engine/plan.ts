@@ -6,7 +6,7 @@ import type { Cue, PlannedCue } from './actions';
 import { controlCommands } from './controls';
 import { BLOCK_FRAMES, LOOKAHEAD_FRAMES, sharedFrame } from './frames';
 import { momentsBetween } from './moments';
-import type { EngineState, Moment, Outcome } from './state';
+import type { DeckState, Moment, Outcome } from './state';
 import { withRates } from './tape';
 
 /** Keeps a sweep to under 30 changes a look-ahead; a phone's parameters queue 64. */
@@ -16,7 +16,7 @@ const CONTROL_GAP_FRAMES = 4 * BLOCK_FRAMES;
 const MAX_PLANNED_VOICES = 64;
 
 /** Moves that come faster than the gap are merged: the next plan sends the latest. */
-function sendControls(state: EngineState, frame: number): Outcome {
+function sendControls(state: DeckState, frame: number): Outcome {
   const { wanted, sent } = state;
   const soonest = sharedFrame(frame);
   if (wanted === sent.controls || sent.frame > soonest) {
@@ -25,7 +25,7 @@ function sendControls(state: EngineState, frame: number): Outcome {
   const at = Math.max(soonest, sent.frame + CONTROL_GAP_FRAMES);
   const cues = controlCommands(sent.controls, wanted, at);
   const rates = cues.filter((cue) => cue.type === 'rate');
-  const next: EngineState = {
+  const next: DeckState = {
     ...state,
     tape: withRates(state.tape, rates),
     sent: { controls: wanted, frame: cues.length > 0 ? at : sent.frame },
@@ -62,7 +62,7 @@ function affordable(
 
 /** `spareVoices` is how many new voices the player can build just now. */
 export function plan(
-  before: EngineState,
+  before: DeckState,
   frame: number,
   spareVoices: number
 ): Outcome {

@@ -4,7 +4,7 @@ import { SLOT_COUNT, type Command, type CommandOf } from 'shared';
 import { ONCE } from './actions';
 import { controlCommands, controlsAfter, type Controls } from './controls';
 import { FADE_FRAMES } from './frames';
-import type { EngineState } from './state';
+import type { DeckState } from './state';
 import { frameAt, positionAt, startTape, withRates, type Tape } from './tape';
 
 /** One voice, from its start until it is silent. */
@@ -35,7 +35,7 @@ const UNTOUCHED: Controls = {
 };
 
 /** The commands that open a take: the controls, and each voice from where it has got to. */
-export function openingCommands(state: EngineState, frame: number): Command[] {
+export function openingCommands(state: DeckState, frame: number): Command[] {
   const position = positionAt(state.tape, frame);
   // A hit on this very frame is not yet past, and will be logged as itself.
   const starts = state.stage.voices

@@ -50,7 +50,7 @@ export interface Moment {
   stage: Stage;
 }
 
-export interface EngineState {
+export interface DeckState {
   beatFrames: number;
   /** By slot. */
   pads: readonly KitPad[];
@@ -81,7 +81,7 @@ export interface EngineState {
 }
 
 export interface Outcome {
-  state: EngineState;
+  state: DeckState;
   cues: Cue[];
 }
 
@@ -91,11 +91,11 @@ export const EMPTY_STAGE: Stage = {
   lastSteps: { 0: -1, 1: -1 }
 };
 
-export function createEngineState(
+export function createDeckState(
   bpm: number,
   pads: readonly KitPad[],
   effects: Effects
-): EngineState {
+): DeckState {
   const controls = controlsFor(pads, effects, false);
   return {
     beatFrames: framesPerBeat(bpm),
@@ -118,7 +118,7 @@ export function createEngineState(
 }
 
 /** Nothing sounds and nothing is due, so no timer needs to run. */
-export function isAtRest(state: EngineState): boolean {
+export function isAtRest(state: DeckState): boolean {
   return (
     state.origin === null &&
     state.stage.voices.length === 0 &&
@@ -128,7 +128,7 @@ export function isAtRest(state: EngineState): boolean {
 }
 
 /** The pads whose next tap could start a sound: all but the loops that run or are about to. */
-export function slotsToArm({ pads, stage, issued }: EngineState): number[] {
+export function slotsToArm({ pads, stage, issued }: DeckState): number[] {
   const looping = [...stage.voices.map((voice) => voice.start), ...issued]
     .filter((cue) => cue.type === 'start')
     .filter((start) => start.loops)

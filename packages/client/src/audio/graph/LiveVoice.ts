@@ -18,10 +18,10 @@ export const GRACE_FRAMES = 8 * BLOCK_FRAMES;
 
 export class LiveVoice extends Voice {
   readonly level: GainNode;
-  loops = false;
-  /** The lowest rate that it has been given, which bounds when it plays out. */
-  slowestRate = 1;
   startFrame = 0;
+  /** When it plays out, if the rate stays as it is. */
+  private endFrame = Infinity;
+  private rate = 1;
   private stopFrame: number | null = null;
 
   /** Left unconnected, an armed voice costs the audio thread nothing. `slot` is null for a click. */
@@ -38,13 +38,25 @@ export class LiveVoice extends Voice {
   startInto(destination: AudioNode, frame: number, manner: Manner): void {
     this.level.connect(destination);
     this.start(frame, manner);
-    [this.startFrame, this.loops] = [frame, manner.loops];
+    this.startFrame = frame;
+    if (manner.loops) return;
+    this.endFrame = frame + this.buffer.length - manner.offsetFrames;
+  }
+
+  /** Keeps track of its end. Changes come in time order. */
+  noteRate(rate: number, frame: number): void {
+    const from = Math.max(frame, this.startFrame);
+    if (from < this.endFrame) {
+      this.endFrame = from + ((this.endFrame - from) * this.rate) / rate;
+    }
+    this.rate = rate;
   }
 
   isOver(frame: number): boolean {
-    if (frame >= this.cutFrame + FADE_FRAMES) return true;
-    const lengthFrames = this.buffer.length / this.slowestRate;
-    return !this.loops && frame > this.startFrame + lengthFrames + GRACE_FRAMES;
+    return (
+      frame >=
+      Math.min(this.cutFrame + FADE_FRAMES, this.endFrame + GRACE_FRAMES)
+    );
   }
 
   /** Also silences a voice that has yet to start. */

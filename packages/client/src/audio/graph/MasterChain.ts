@@ -6,8 +6,8 @@ import {
   BLOCK_FRAMES,
   CLIPPER_RANGE,
   clipperCurve,
+  LOWPASS_BYPASS_HZ,
   MASTER_GAIN,
-  MAX_CUTOFF_HZ,
   MIN_CUTOFF_HZ
 } from 'logic';
 import type {
@@ -48,7 +48,7 @@ export class MasterChain {
   private isFiltering = false;
 
   constructor(context: BaseAudioContext) {
-    this.lowpass = createFilter(context, 'lowpass', SAMPLE_RATE_HZ / 2);
+    this.lowpass = createFilter(context, 'lowpass', LOWPASS_BYPASS_HZ);
     this.highpass = createFilter(context, 'highpass', 0);
     const gain = context.createGain();
     gain.gain.value = MASTER_GAIN / CLIPPER_RANGE;
@@ -69,11 +69,10 @@ export class MasterChain {
     this.silence.start();
   }
 
-  /** Brings the filters into circuit, wide open. Later calls do nothing. */
-  engageFilters(frame: number): void {
+  /** A high-pass is bypassed at 0 Hz, which no detuning can leave. Later calls do nothing. */
+  engageHighpass(frame: number): void {
     if (this.isFiltering) return;
     this.isFiltering = true;
-    this.lowpass.frequency.setValueAtTime(MAX_CUTOFF_HZ, paramTime(frame));
     this.highpass.frequency.setValueAtTime(MIN_CUTOFF_HZ, paramTime(frame));
   }
 

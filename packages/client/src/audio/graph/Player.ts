@@ -15,7 +15,7 @@ import type { CommandOf } from 'shared';
 
 import type { Output } from '../Output';
 import { Armoury } from './Armoury';
-import { followFrom, moveParam } from './follow';
+import { follow, followRates, moveParam } from './follow';
 import { GRACE_FRAMES, type LiveVoice } from './LiveVoice';
 import { MasterChain } from './MasterChain';
 
@@ -36,9 +36,9 @@ export class Player {
     this.master = new MasterChain(output.context);
     this.glides = new ControlGlides(controls);
     const frame = output.frame();
-    if (controls.filter) this.master.engageFilters(frame);
-    followFrom(this.master.lowpass.detune, this.glides.lowpassCents, frame);
-    followFrom(this.master.highpass.detune, this.glides.highpassCents, frame);
+    if (controls.filter) this.master.engageHighpass(frame);
+    follow(this.master.lowpass.detune, this.glides.lowpassCents.from(frame));
+    follow(this.master.highpass.detune, this.glides.highpassCents.from(frame));
   }
 
   carryOut(cues: readonly Cue[], frame: number): void {
@@ -86,10 +86,12 @@ export class Player {
         : this.armoury.build(slot, frame);
     const level = this.glides.levels[slot];
     if (!voice || !level) return;
-    followFrom(voice.source.playbackRate, this.glides.rate, frame);
-    followFrom(voice.level.gain, level, frame);
+    const rates = this.glides.rate.from(cue.frame);
+    followRates(voice.source.playbackRate, rates, frame);
+    follow(voice.level.gain, level.from(frame));
     voice.startInto(this.master.lowpass, cue.frame, cue);
-    voice.slowestRate = this.glides.rate.lowest;
+    voice.noteRate(rates.value, frame);
+    for (const move of rates.moves) voice.noteRate(move.to, move.frame);
     this.voices.set(cue.voice, voice);
   }
 
@@ -105,16 +107,16 @@ export class Player {
   }
 
   private control(command: ControlCommand, frame: number): void {
-    if (command.type === 'filter') this.master.engageFilters(command.frame);
+    if (command.type === 'filter') this.master.engageHighpass(command.frame);
     for (const glide of this.glides.apply(command)) {
       for (const param of this.paramsOf(glide)) {
-        moveParam(param, glide, glide.target, command.frame);
+        moveParam(param, glide.timeConstantFrames, glide.target, command.frame);
       }
       glide.forgetBefore(frame);
     }
     if (command.type !== 'rate') return;
     for (const voice of this.voices.values()) {
-      voice.slowestRate = Math.min(voice.slowestRate, command.rate);
+      if (voice.slot !== null) voice.noteRate(command.rate, command.frame);
     }
   }
 

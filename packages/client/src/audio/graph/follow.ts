@@ -1,5 +1,5 @@
 /** Makes a live audio parameter do what a glide does. Events are only ever appended. */
-import type { Glide } from 'logic';
+import type { Course } from 'logic';
 import type { AudioParam } from 'react-native-audio-api';
 import { SAMPLE_RATE_HZ } from 'shared';
 
@@ -7,7 +7,7 @@ import { paramTime } from './time';
 
 export function moveParam(
   param: AudioParam,
-  { timeConstantFrames }: Glide,
+  timeConstantFrames: number,
   to: number,
   frame: number
 ): void {
@@ -17,14 +17,27 @@ export function moveParam(
 }
 
 /** Brings a parameter that is still at its default up to date, moves to come included. */
-export function followFrom(
+export function follow(
   param: AudioParam,
-  glide: Glide,
-  frame: number
+  { frame, value, moves, timeConstantFrames }: Course
 ): void {
-  const { value, moves } = glide.from(frame);
   if (value !== param.defaultValue) {
     param.setValueAtTime(value, paramTime(frame));
   }
-  for (const move of moves) moveParam(param, glide, move.to, move.frame);
+  for (const move of moves) {
+    moveParam(param, timeConstantFrames, move.to, move.frame);
+  }
+}
+
+/**
+ * `rates` must begin at the voice's start: given earlier changes too, Chromium
+ * plays the first block at a stale rate. The first is set ahead, at `frame`,
+ * since a rate is read once, at the top of a block.
+ */
+export function followRates(
+  param: AudioParam,
+  rates: Course,
+  frame: number
+): void {
+  follow(param, { ...rates, frame });
 }

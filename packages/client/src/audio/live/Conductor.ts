@@ -10,7 +10,7 @@ import {
   plan,
   slotsToArm,
   type EngineAction,
-  type EngineState
+  type DeckState
 } from 'logic';
 import type { AudioBuffer } from 'react-native-audio-api';
 import type { Command } from 'shared';
@@ -35,7 +35,7 @@ export class Conductor {
   constructor(
     private readonly output: Output,
     private readonly samples: readonly AudioBuffer[],
-    public state: EngineState,
+    public state: DeckState,
     /** After each step, with what has become the past. */
     private readonly onStep: (played: Command[], frame: number) => void
   ) {}

@@ -7,7 +7,7 @@ import {
   playheadAt,
   type Backing,
   type Effects,
-  type EngineState,
+  type DeckState,
   type Lights
 } from 'logic';
 import type { AudioBuffer } from 'react-native-audio-api';
@@ -49,7 +49,7 @@ export class LiveInstrument implements Instrument {
     private readonly nowMs: () => number,
     readonly preset: Preset,
     readonly samples: readonly AudioBuffer[],
-    state: EngineState
+    state: DeckState
   ) {
     this.shownVersion = lightsVersion(state, 0);
     this.conductor = new Conductor(output, samples, state, (played, frame) =>

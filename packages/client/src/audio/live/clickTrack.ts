@@ -1,5 +1,5 @@
 /** The metronome alone: the same engine, with no pads. */
-import { clockMsAt, createEngineState, NEUTRAL_EFFECTS } from 'logic';
+import { clockMsAt, createDeckState, NEUTRAL_EFFECTS } from 'logic';
 
 import type { ClickTrack } from '../contract';
 import type { Output } from '../Output';
@@ -10,7 +10,7 @@ export function startClickTrack(
   bpm: number,
   onInterrupted: () => void
 ): ClickTrack {
-  const state = createEngineState(bpm, [], NEUTRAL_EFFECTS);
+  const state = createDeckState(bpm, [], NEUTRAL_EFFECTS);
   const conductor = new Conductor(output, [], state, () => undefined);
   const stop = () => {
     conductor.close();

@@ -4,10 +4,12 @@
  * 64 events, so each is given as one curve, and a pad's voices share a level.
  */
 import {
+  BLOCK_FRAMES,
   chunkFrom,
   ControlGlides,
   FADE_FRAMES,
   type Chunk,
+  type Course,
   type Glide,
   type Replay
 } from 'logic';
@@ -17,10 +19,10 @@ import type {
   AudioParam,
   OfflineAudioContext
 } from 'react-native-audio-api';
-import { SAMPLE_RATE_HZ } from 'shared';
+import { SAMPLE_RATE_HZ, type CommandOf } from 'shared';
 
 import type { RenderedChunk } from '../contract';
-import { followFrom } from '../graph/follow';
+import { followRates } from '../graph/follow';
 import { MasterChain } from '../graph/MasterChain';
 import { sourceTime } from '../graph/time';
 import { Voice } from '../graph/Voice';
@@ -45,6 +47,29 @@ function trace(param: AudioParam, glide: Glide, frames: number): void {
   );
 }
 
+/**
+ * A voice carried into a chunk is between two frames of its sample, and browsers
+ * round an offset. So it starts a block early, and creeps over the fraction.
+ */
+function startExactly(
+  voice: Voice,
+  start: CommandOf<'start'>,
+  rates: Course
+): void {
+  const { playbackRate } = voice.source;
+  const fraction = start.offsetFrames % 1;
+  if (fraction === 0) {
+    followRates(playbackRate, rates, 0);
+    voice.start(start.frame, start);
+    return;
+  }
+  const frame = start.frame - BLOCK_FRAMES;
+  const moves = [{ frame: start.frame, to: rates.value }, ...rates.moves];
+  const value = fraction / BLOCK_FRAMES;
+  followRates(playbackRate, { ...rates, value, moves }, 0);
+  voice.start(frame, { ...start, offsetFrames: start.offsetFrames - fraction });
+}
+
 function buildGraph(
   context: OfflineAudioContext,
   samples: readonly AudioBuffer[],
@@ -52,9 +77,9 @@ function buildGraph(
 ): void {
   const master = new MasterChain(context);
   const glides = new ControlGlides(controls);
-  if (controls.filter) master.engageFilters(0);
+  if (controls.filter) master.engageHighpass(0);
   for (const command of controlCommands) {
-    if (command.type === 'filter') master.engageFilters(command.frame);
+    if (command.type === 'filter') master.engageHighpass(command.frame);
     glides.apply(command);
   }
   trace(master.lowpass.detune, glides.lowpassCents, frames);
@@ -87,8 +112,7 @@ function buildGraph(
       sample,
       levels.get(glide) ?? levelOf(glide)
     );
-    followFrom(voice.source.playbackRate, glides.rate, 0);
-    voice.start(command.frame, command);
+    startExactly(voice, command, glides.rate.from(command.frame));
     voices.set(command.voice, voice);
   }
 }
