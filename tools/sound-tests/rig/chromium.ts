@@ -1,0 +1,13 @@
+/** The system's Chromium where there is one, and otherwise Playwright's own. */
+import fs from 'node:fs';
+
+import { chromium, type Browser } from '@playwright/test';
+
+const SYSTEM_CHROMIUM = '/usr/bin/chromium';
+
+export function launchChromium(args: string[] = []): Promise<Browser> {
+  const executablePath = fs.existsSync(SYSTEM_CHROMIUM)
+    ? SYSTEM_CHROMIUM
+    : undefined;
+  return chromium.launch({ executablePath, args });
+}
