@@ -79,12 +79,19 @@ export const skyline: Motif = ([ground, main, accent], random) =>
   });
 
 export const moon: Motif = ([ground, main, accent], random) =>
-  repeat(46, () =>
-    disc([100 * random(), 100 * random()], 0.2 + 0.6 * random(), accent)
+  disc([48, 42], 29, main) +
+  disc([60, 34], 26, ground) +
+  grid(6, (x, y) =>
+    disc([17 * (x + random()), 14 * (y + random())], 0.2 + 0.5 * random(), main)
   ) +
-  disc([50, 48], 29, main) +
-  disc([62, 40], 26, ground) +
-  disc([66, 44], 2.6, accent);
+  repeat(3, (n) =>
+    repeat(7, (puff) =>
+      faded(
+        0.3,
+        disc([17 * puff + 8 * (n % 2), 84 + 10 * n + 5 * random()], 13, accent)
+      )
+    )
+  );
 
 export const bolt: Motif = ([, main, accent]) => {
   const outline: Point[] = [

@@ -13,7 +13,13 @@ import {
   type Sound,
   toFrames
 } from '../synth/signal';
-import { type Bend, type Instrument, type Note, pitchCurve } from './note';
+import {
+  type Bend,
+  type Instrument,
+  type Note,
+  pitchCurve,
+  toneAmount
+} from './note';
 
 const DEFAULTS = {
   wave: 'saw' as Wave,
@@ -45,27 +51,29 @@ function unison(note: Note, patch: Patch, seconds: number): Sound {
   const { wave, voices, cents, spread, octave, hiss } = patch;
   const pitch = pitchCurve(note, patch);
   const stack = silence(toFrames(seconds), spread ? 2 : 1);
-  const add = (ratio: number, side: number, level: number): void => {
-    const phase = voices > 2 ? note.random() : 0;
-    const voice = oscillator(wave, (t) => pitch(t) * ratio, seconds, phase);
-    stack.forEach((channel, isRight) => {
-      const share = 1 + (isRight ? side : -side) * spread;
-      addInto([channel], voice, 0, level * Math.sqrt(share / voices));
-    });
+  const addVoices = (count: number, multiple: number, level: number): void => {
+    for (let n = 0; n < count; n++) {
+      const place = count === 1 ? 0 : (2 * n) / (count - 1) - 1;
+      const ratio =
+        multiple * semitones((cents * place * Math.abs(place) ** 0.4) / 100);
+      // A pair starts in phase, so that every bass note has the same attack.
+      const phase = voices > 2 ? note.random() : 0;
+      const voice = oscillator(wave, (t) => pitch(t) * ratio, seconds, phase);
+      const side = spread * (count > 4 && n % 2 ? -place : place);
+      stack.forEach((channel, isRight) => {
+        const share = (1 + (isRight ? side : -side)) / count;
+        addInto([channel], voice, 0, level * Math.sqrt(share));
+      });
+    }
   };
-  for (let n = 0; n < voices; n++) {
-    const place = voices === 1 ? 0 : (2 * n) / (voices - 1) - 1;
-    const ratio = semitones((cents * place * Math.abs(place) ** 0.4) / 100);
-    const side = voices > 3 && n % 2 ? -place : place;
-    add(ratio, side, 1);
-    if (octave && n % 2 === 0) add(2 / ratio, -side, octave * Math.SQRT2);
-  }
+  addVoices(voices, 1, 1);
+  if (octave) addVoices(Math.ceil(voices / 2), 2, octave);
   return hiss ? addInto(stack, noise(seconds, note.random), 0, hiss) : stack;
 }
 
 function cutoffCurve(note: Note, patch: Patch): (t: number) => number {
   const { cutoffHz, sweepOctaves, sweepS, wobbleOctaves } = patch;
-  const tone = Number(note.tone);
+  const tone = toneAmount(note);
   return (t) => {
     const sweep = sweepOctaves * note.velocity * Math.exp(-t / sweepS);
     const lift = wobbleOctaves

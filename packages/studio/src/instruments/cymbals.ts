@@ -45,3 +45,11 @@ export function shaker({
     );
   };
 }
+
+/** The dust on a record. */
+export const crackle: Instrument = ({ heldS, random }) => {
+  const dust = noise(heldS, random).map((channel) =>
+    channel.map((x) => (random() < 0.0008 ? x : 0.03 * x))
+  );
+  return lowpass(steepHighpass(dust, 2500), 9000);
+};

@@ -1,10 +1,10 @@
 /** Snares, claps and hand percussion: a struck tone, shaped noise, or both. */
-import { decay } from '../synth/curves';
+import { decay, semitones } from '../synth/curves';
 import { saturate } from '../synth/distortion';
 import { bandpass, bell, highpass, lowpass } from '../synth/filter';
 import { noise, oscillator } from '../synth/oscillator';
 import { amplify, fadeOut, normalise, type Sound, sum } from '../synth/signal';
-import type { Instrument, Note } from './note';
+import { type Instrument, type Note, toneAmount } from './note';
 
 /** Decay times until a sound is 60 dB down. */
 export const RING = 7;
@@ -21,6 +21,7 @@ function burst(note: Note, hz: number, q: number, decayS: number): Sound {
   return normalise(amplify(band, decay(decayS)));
 }
 
+/** A note's tone tunes it up by that many semitones, for rising rolls. */
 export function snare({
   hz = 195,
   body = 0.7,
@@ -30,10 +31,11 @@ export function snare({
   drive = 1.8
 } = {}): Instrument {
   return (note) => {
-    const wires = lowpass(burst(note, wiresHz, 0.5, wiresS), 10_000);
+    const lift = semitones(toneAmount(note));
+    const wires = lowpass(burst(note, wiresHz * lift, 0.5, wiresS), 10_000);
     const drum = sum(
-      skin(hz, bodyS, body),
-      skin(hz * 1.78, bodyS * 0.7, body * 0.5),
+      skin(hz * lift, bodyS, body),
+      skin(hz * lift * 1.78, bodyS * 0.7, body * 0.5),
       normalise(wires, 1.2)
     );
     return fadeOut(saturate(normalise(drum), drive), 0.01);

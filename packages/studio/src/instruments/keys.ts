@@ -139,3 +139,13 @@ export const flute = additive(
     vibrato: 0.16
   }
 );
+
+/** A string plucked near its bridge, which is what thins its sixth harmonic. */
+export const guitar = additive(
+  [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map((n): Overtone => [
+    n,
+    Math.abs(Math.sin(0.5 * n)) / n,
+    0.5 / n ** 0.7
+  ]),
+  { releaseS: 0.15, chiff: 0.05 }
+);

@@ -3,7 +3,14 @@ import { between, clamp01, decay } from '../synth/curves';
 import { saturate } from '../synth/distortion';
 import { bandpass, bell, highpass, lowpass } from '../synth/filter';
 import { noise, oscillator } from '../synth/oscillator';
-import { amplify, fadeOut, normalise, type Sound, sum } from '../synth/signal';
+import {
+  addInto,
+  amplify,
+  fadeOut,
+  normalise,
+  type Sound,
+  sum
+} from '../synth/signal';
 import type { Instrument, Note } from './note';
 
 /** Above this a kick loses its weight, and takes the fifth below instead. */
@@ -60,15 +67,16 @@ export function hardKick({
     const seconds = note.heldS;
     const hz = (t: number): number =>
       note.hz + punch * (700 * Math.exp(-t / 0.012) + 90 * Math.exp(-t / 0.04));
-    const roar = saturate(oscillator('sine', hz, seconds), 4, 0.7);
-    bell(roar, (t) => between(fromHz, toHz, t / seconds), 20, 2.5);
-    saturate(roar, drive / 4, 0.3);
-    saturate(bell(highpass(roar, 140), 2600, 7), 1.6);
+    const roar = saturate(oscillator('sine', hz, seconds), drive, 1.5);
+    bell(highpass(roar, 160), (t) => between(fromHz, toHz, t / seconds), 20, 5);
+    addInto(normalise(roar), noise(seconds, note.random), 0, 0.012);
+    saturate(roar, drive, 0.3);
+    saturate(bell(roar, 2600, 9), 1.6);
     const level = (t: number): number => 0.55 + 0.45 * Math.exp(-t / 0.05);
     return fadeOut(
       sum(
         amplify(normalise(lowpass(roar, 9000)), level),
-        amplify(oscillator('sine', hz, seconds), sub * 0.6),
+        amplify(oscillator('sine', hz, seconds), sub * 0.7),
         click(note, 4200, 0.5 * punch)
       ),
       seconds / 5

@@ -18,6 +18,13 @@ export interface Note {
 
 export type Instrument = (note: Note) => Sound;
 
+/** The tone of a note whose instrument takes a number. It is 0 where the score gives none. */
+export function toneAmount({ tone }: Note): number {
+  const amount = Number(tone);
+  if (Number.isNaN(amount)) throw new Error(`"${tone}" is not a number`);
+  return amount;
+}
+
 export interface Bend {
   /** Semitones away from its pitch at which a note starts. */
   scoop?: number;

@@ -69,7 +69,8 @@ export const acid = patch({
 
 export const sawBass = patch({
   cents: 6,
-  cutoffHz: 480,
+  octave: 0.7,
+  cutoffHz: 520,
   q: 1.2,
   sweepOctaves: 2.8,
   sweepS: 0.06,
@@ -80,7 +81,7 @@ export const sawBass = patch({
 
 export const reese = patch({
   cents: 19,
-  octave: 0.35,
+  octave: 0.6,
   cutoffHz: 1200,
   drive: 3,
   attackS: 0.006
@@ -88,8 +89,8 @@ export const reese = patch({
 
 export const wobble = patch({
   cents: 12,
-  octave: 0.4,
-  cutoffHz: 170,
+  octave: 0.7,
+  cutoffHz: 190,
   q: 3,
   isSteep: true,
   wobbleOctaves: 4.2,

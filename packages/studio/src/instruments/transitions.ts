@@ -2,7 +2,7 @@
 import { between, clamp01, decay, semitones, swing01 } from '../synth/curves';
 import { saturate } from '../synth/distortion';
 import { bandpass, highpass, lowpass } from '../synth/filter';
-import { noise, oscillator, type Wave } from '../synth/oscillator';
+import { noise, oscillator } from '../synth/oscillator';
 import { amplify, fadeOut, normalise, type Sound, sum } from '../synth/signal';
 import type { Instrument, Note } from './note';
 
@@ -13,7 +13,6 @@ function wideNoise(seconds: number, { random }: Note): Sound {
 
 /** Climbs for as long as its note. It is audible at once, so that a tap is answered. */
 export function riser({
-  wave = 'saw' as Wave,
   octaves = 2,
   tone = 0.35,
   fromHz = 400,
@@ -28,7 +27,7 @@ export function riser({
     const sirens = [-0.12, 0.12, 7].map((offset) => {
       const hz = note.hz * semitones(offset);
       return oscillator(
-        wave,
+        'saw',
         (t) => hz * 2 ** ((octaves * t) / seconds),
         seconds
       );

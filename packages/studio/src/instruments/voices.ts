@@ -1,7 +1,7 @@
 /** Sounds shaped by vowels. A note's tone spells them: `oa` glides from oh to ah. */
 import { between, clamp01, envelope, swing01 } from '../synth/curves';
 import { saturate, wavefold } from '../synth/distortion';
-import { bandpass, bell, lowpass } from '../synth/filter';
+import { bandpass, bell, lowpass, shelf } from '../synth/filter';
 import { modulatedSine, noise, oscillator } from '../synth/oscillator';
 import { addInto, amplify, normalise, sum } from '../synth/signal';
 import { type Instrument, type Note, pitchCurve } from './note';
@@ -36,21 +36,21 @@ export function singer({
   breath = 0.12,
   scoop = -1.5,
   vibrato = 0.22,
-  attackS = 0.008,
+  attackS = 0.005,
   releaseS = 0.07
 } = {}): Instrument {
   return (note) => {
     const seconds = note.heldS + releaseS;
-    const pitch = pitchCurve(note, { scoop, vibrato, scoopS: 0.022 });
+    const pitch = pitchCurve(note, { scoop, vibrato, scoopS: 0.018 });
     const cords = lowpass(oscillator('saw', pitch, seconds), 5000);
     addInto(cords, noise(seconds, note.random), 0, breath);
     const mouth = FORMANT_LEVELS.map((level, n) =>
       amplify(bandpass(sum(cords), formant(note, n, size), 5 + 2 * n), level)
     );
     const chest = amplify(oscillator('sine', pitch, seconds), 0.08);
-    const shape = { attackS, decayS: 0.25, sustain: 0.7, releaseS };
+    const shape = { attackS, decayS: 0.15, sustain: 0.6, releaseS };
     return amplify(
-      saturate(normalise(sum(chest, ...mouth)), 1.5),
+      shelf(saturate(normalise(sum(chest, ...mouth)), 2.4), 2200, 3),
       envelope(shape, note.heldS)
     );
   };
@@ -60,7 +60,7 @@ export function singer({
 export function growl({
   ratio = 1,
   index = 6,
-  fold = 2.2,
+  fold = 2.8,
   size = 1.15,
   scoop = 0
 } = {}): Instrument {
@@ -78,8 +78,8 @@ export function growl({
       fold
     );
     bell(bell(throat, jaw, 15, 4), tongue, 17, 5);
-    lowpass(throat, (t) => tongue(t) * 2.5);
-    saturate(normalise(throat), 4, 0.2);
+    lowpass(throat, (t) => tongue(t) * 4);
+    shelf(saturate(normalise(throat), 7, 0.2), 2500, 5);
     return amplify(bell(throat, tongue, 5, 3), envelope(shape, note.heldS));
   };
 }

@@ -19,39 +19,27 @@ const closedHat = band.hat({ decayS: 0.02 });
 const shaker = band.panned(band.shaker(), 0.4);
 const rim = band.panned(band.rim(), -0.4);
 const conga = band.panned(band.handDrum(), -0.3);
-const keys = band.fm({ index: 2.6, decayS: 1.1 });
+const keys = band.fm({ index: 3.2, indexS: 0.25, tine: 0.3, decayS: 1.1 });
 const singer = band.singer();
+
+const HOOK = `......x.x-.x-.x- G4:e A4:ia C5:o A4:ea
+              --......x-.x-.x- A4:ia G4:o E4:oa
+              -.....x.x-.x-.x- G4:e A4:ia C5:o D5:ea
+              --......x-x-x-x- E5:ia D5:o B4:a G4:o`;
 
 const groove = {
   kick: pad('Kick', hit(softKick)),
   snare: pad('Clap', hit(clap), fx.room(-13)),
   hat: pad('Open hat', hit(openHat)),
-  stab: pad(
-    'Keys stab',
-    play(keys, 'X-.............. A3+C4+E4+G4+C5'),
-    fx.chorus(),
-    fx.plate(-13)
-  ),
-  voice: pad(
-    'Ooh',
-    play(singer, 'X--............. E4:uo'),
-    fx.echo(0.75, -13),
-    fx.plate(-12)
-  ),
+  stab: pad('Keys stab', play(keys, 'X-.............. A3+C4+E4+G4+C5'), fx.chorus(), fx.plate(-13)),
+  voice: pad('Ooh', play(singer, 'X--............. A4:uo'), fx.echo(0.75, -13), fx.plate(-12)),
   fx: pad('Riser', play(band.riser({ tone: 0.2 }), 'x A3|-'), fx.plate(-9)),
   bass: pad(
     'Deep bass',
     play(
       band.withSub(
-        band.fm({
-          ratio: 2,
-          index: 4.5,
-          indexS: 0.12,
-          tine: 0,
-          decayS: 0.5,
-          releaseS: 0.03
-        }),
-        0.6
+        band.transposed(band.fm({ index: 4, indexS: 0.12, tine: 0, decayS: 0.5, releaseS: 0.03 }), 12),
+        0.55
       ),
       `x--..x-...x-..x. R R R R'
        x--..x-...x-.x-. R R R C2
@@ -63,6 +51,7 @@ const groove = {
   chords: pad(
     'Warm keys',
     play(keys, 'X-----x-----..o. * | X--.x-----..x--. *'),
+    play(band.strings({ cutoffHz: 4500 }), "x 2'+4'", -8),
     fx.chorus(),
     fx.plate(-11),
     fx.duck(0.4)
@@ -96,11 +85,7 @@ const groove = {
   tops: pad(
     'Shaker',
     play(shaker, 'ooXoooXoooXooxXo'),
-    play(
-      band.panned(closedHat, -0.4),
-      '.......x.......x | .......x..x..x..',
-      -4
-    ),
+    play(band.panned(closedHat, -0.4), '.......x.......x | .......x..x..x..', -4),
     fx.room(-14)
   )
 };
@@ -109,17 +94,8 @@ const drop = {
   kick: pad('Club kick', hit(clubKick)),
   snare: pad('Snare', hit(snare), hit(clap, -7), fx.room(-14)),
   hat: pad('Closed hat', hit(closedHat)),
-  stab: pad(
-    'Piano stab',
-    play(band.piano(), 'X-.............. E4+A4+C5+E5'),
-    fx.plate(-13)
-  ),
-  voice: pad(
-    'Yeah',
-    play(singer, 'X-~-............ G4:iea A4'),
-    fx.echo(0.75, -13),
-    fx.plate(-12)
-  ),
+  stab: pad('Piano stab', play(band.piano(), 'X-.............. E4+A4+C5+E5'), fx.plate(-13)),
+  voice: pad('Yeah', play(singer, 'X-~-............ G4:iea A4'), fx.echo(0.75, -13), fx.plate(-12)),
   fx: pad('Impact', hit(band.impact()), fx.hall(-10)),
   bass: pad(
     'Organ bass',
@@ -134,20 +110,22 @@ const drop = {
   ),
   chords: pad(
     'Piano',
-    play(band.piano(), "..X-.x-..x-.X-.. 2+3+4+1' | ..X-.x-.x-.x-.x. 2+3+4+1'"),
+    play(
+      band.piano({ bright: 1.3 }),
+      `..X-.x-..x-.X-.. G3+C4+E4+A4
+       ..X-.x-.x-.x-.x. A3+C4+E4+A4
+       ..X-.x-..x-.X-.. A3+C4+F4+A4
+       ..X-.x-.x-.x-.x. B3+D4+E4+G4`
+    ),
     fx.chorus(),
     fx.plate(-12),
     fx.duck(0.45)
   ),
   lead: pad(
     'Vocal hook',
-    play(
-      band.singer({ size: 0.9 }),
-      `......x.x-.x-.x- G4:e A4:ia C5:o A4:ea
-       --......x-.x-.x- A4:ia G4:o E4:ou
-       -.....x.x-.x-.x- G4:e A4:ia C5:o D5:ea
-       --......x-x-x~-. E5:ia D5:o B4:ao A4`
-    ),
+    play(band.singer({ size: 0.9 }), HOOK),
+    fx.chorus(),
+    play(band.transposed(band.pluck({ wave: 'square' }), 12), HOOK.replace(/:\w+/g, ''), -5),
     fx.echo(0.75, -10),
     fx.plate(-10),
     fx.duck(0.3)
@@ -164,29 +142,13 @@ const drop = {
   beat2: padAs(
     'build',
     'Build-up',
-    play(
-      snare,
-      'xxxx | xxxxxxxx | xoxoxoxoxoxoxoxo | xxxxxxxx2222X...',
-      -1,
-      fx.plate(-11),
-      fx.swell(-9)
-    ),
+    play(snare, 'xxxx | xxxxxxxx | xoxoxoxoxoxoxoxo | xxxxxxxx2222X...', -1, fx.plate(-11), fx.swell(-9)),
     play(clubKick, withFill('XXXX', 'XX..'))
   ),
   tops: pad(
     'Ride',
-    play(
-      band.panned(
-        band.hat({ decayS: 0.2, hz: 7000, metalHz: 410, metal: 0.8 }),
-        0.3
-      ),
-      'oXoXoXoX'
-    ),
-    play(
-      band.panned(closedHat, -0.4),
-      'xo.oxo.oxo.oxo.x | xo.oxo.oxo.ox2.x',
-      -2
-    ),
+    play(band.panned(band.hat({ decayS: 0.2, hz: 7000, metalHz: 410, metal: 0.8 }), 0.3), 'oXoXoXoX'),
+    play(band.panned(closedHat, -0.4), 'xo.oxo.oxo.oxo.x | xo.oxo.oxo.ox2.x', -2),
     fx.duck(0.4)
   )
 };
@@ -206,12 +168,7 @@ export const firstLight: Recipe = {
       bpm: 122,
       key: 'A minor',
       swing: 0.16,
-      progression: [
-        'A1 G3 B3 C4 E4',
-        'F1 A3 C4 E4 G4',
-        'D2 F3 A3 C4 E4',
-        'E1 G3 B3 D4 E4'
-      ],
+      progression: ['A1 G3 B3 C4 E4', 'F1 A3 C4 E4 G4', 'D2 F3 A3 C4 E4', 'E1 G3 B3 D4 E4'],
       groove,
       drop
     }

@@ -1,7 +1,7 @@
 /** Effects for a pad's stages. Times are in beats, and levels in dB below the dry sound. */
 import { between, clamp01, swing01 } from '../synth/curves';
 import { echoes, lag } from '../synth/delay';
-import { saturate } from '../synth/distortion';
+import { decimate, saturate } from '../synth/distortion';
 import { bell, highpass, lowpass, shelf } from '../synth/filter';
 import { reverberate, type Space } from '../synth/reverb';
 import {
@@ -82,4 +82,31 @@ export const swell =
   (sound, setting) => {
     highpass(sound, (t) => between(60, 320, progress(t, setting)));
     return amplify(sound, (t) => fromDb(db * (1 - progress(t, setting))));
+  };
+
+/** The grit of an old sampler that runs `times` slower. */
+export const crush =
+  (times: number): Stage =>
+  (sound) =>
+    lowpass(decimate(sound, times), 11_000);
+
+/** A notch that sweeps up and back every `beats`. */
+export const phaser =
+  (beats: number, lowHz: number, highHz: number): Stage =>
+  (sound, { beatS }) =>
+    bell(
+      sound,
+      (t) => between(lowHz, highHz, swing01(t / (beats * beatS))),
+      -20,
+      1.2
+    );
+
+/** Slows to a halt over the loop's last `beats`, like a stopped tape. */
+export const tapeStop =
+  (beats: number): Stage =>
+  (sound, { bars = 1, beatS }) => {
+    const slowed = (t: number): number =>
+      clamp01((t / beatS - bars * BEATS_PER_BAR) / beats + 1);
+    const dragged = lag(sound, (t) => (beats * beatS * slowed(t) ** 2) / 2);
+    return amplify(dragged, (t) => 1 - slowed(t) ** 4);
   };

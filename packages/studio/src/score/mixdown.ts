@@ -59,13 +59,8 @@ function level(sound: Sound, role: Role): Sound {
   return sound;
 }
 
-export function mixDown({
-  track,
-  stages,
-  role,
-  bars,
-  file
-}: PlannedPad): Sound {
+export function mixDown(pad: PlannedPad): Sound {
+  const { track, stages, role, bars, file, trimDb } = pad;
   const beatFrames = framesPerBeat(track.bpm);
   const { lowCutHz, width } = ROLES[role];
   const played = runStages(stages, {
@@ -78,5 +73,6 @@ export function mixDown({
   // A steep cut under a kick would smear its attack.
   (lowCutHz > 100 ? steepHighpass : highpass)(placed, lowCutHz);
   const frames = bars && bars * BEATS_PER_BAR * beatFrames;
-  return level(frames ? wrap(placed, frames) : trim(placed), role);
+  const sample = frames ? wrap(placed, frames) : trim(placed);
+  return amplify(level(sample, role), fromDb(trimDb));
 }

@@ -5,6 +5,9 @@ import { LAYOUT, type Slot } from './layout';
 import type { Recipe, Stage, Track } from './recipe';
 import type { Role } from './roles';
 
+/** The groove's loops sit a little lower, so that the drop lifts. */
+const GROOVE_TRIM_DB = -1.5;
+
 export interface PlannedPad {
   track: Track;
   scene: number;
@@ -13,6 +16,8 @@ export interface PlannedPad {
   name: string;
   file: string;
   role: Role;
+  /** Its level against its role's. */
+  trimDb: number;
   color: string;
   muteGroup: number;
   /** Loops only. */
@@ -20,7 +25,7 @@ export interface PlannedPad {
   stages: Stage[];
 }
 
-export interface PlannedPreset {
+interface PlannedPreset {
   id: string;
   track: Track;
   pads: PlannedPad[];
@@ -36,6 +41,7 @@ export function planPresets(recipe: Recipe): PlannedPreset[] {
         index,
         file: `${id}-${'ab'[scene]}-${place.slot}.wav`,
         role: roles[scene] ?? roles[0]!,
+        trimDb: scene === 0 && place.bars ? GROOVE_TRIM_DB : 0,
         muteGroup: muteGroups[scene] ?? muteGroups[0]!,
         ...place,
         ...recipes[place.slot]

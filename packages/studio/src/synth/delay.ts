@@ -3,14 +3,13 @@ import { highpass, lowpass } from './filter';
 import {
   addInto,
   BLOCK_FRAMES,
+  blockValues,
   type Curve,
   lengthOf,
   silence,
   type Sound,
   toFrames,
-  toMono,
-  toSeconds,
-  valueAt
+  toMono
 } from './signal';
 
 const QUIETEST_ECHO = 0.01;
@@ -28,21 +27,20 @@ export function echoes(sound: Sound, delayS: number, feedback: number): Sound {
 
 /** A copy that lags by `lagS`. A lag that moves bends the pitch. */
 export function lag(sound: Sound, lagS: Curve): Sound {
-  const framesAt = (frame: number): number =>
-    valueAt(lagS, toSeconds(frame)) / toSeconds(1);
+  const [block, rateHz] = [BLOCK_FRAMES, toFrames(1)];
+  const lags = blockValues(lagS, lengthOf(sound)).map(
+    (seconds) => seconds * rateHz
+  );
   return sound.map((channel) => {
     const out = new Float32Array(channel.length);
-    for (let start = 0; start < out.length; start += BLOCK_FRAMES) {
-      const from = framesAt(start);
-      const slope = (framesAt(start + BLOCK_FRAMES) - from) / BLOCK_FRAMES;
-      const end = Math.min(out.length - 1, start + BLOCK_FRAMES);
-      for (let i = start; i < end; i++) {
-        const position = i - from - slope * (i - start);
-        if (position < 0) continue;
-        const at = position | 0;
-        out[i] =
-          channel[at]! + (channel[at + 1]! - channel[at]!) * (position - at);
-      }
+    for (let i = 0; i < out.length - 1; i++) {
+      const n = Math.floor(i / block);
+      const position =
+        i - lags[n]! - (lags[n + 1]! - lags[n]!) * (i / block - n);
+      if (position < 0) continue;
+      const at = position | 0;
+      out[i] =
+        channel[at]! + (channel[at + 1]! - channel[at]!) * (position - at);
     }
     return out;
   });

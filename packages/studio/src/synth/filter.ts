@@ -6,12 +6,12 @@ import { SAMPLE_RATE_HZ } from 'shared';
 
 import {
   BLOCK_FRAMES,
+  blockValues,
   type Channel,
   type Curve,
   fromDb,
-  type Sound,
-  toSeconds,
-  valueAt
+  lengthOf,
+  type Sound
 } from './signal';
 
 const FLAT_Q = Math.SQRT1_2;
@@ -22,21 +22,26 @@ const FLOOR = 1e-20;
 /** How much of the input, the band-pass and the low-pass make up the output. */
 type Blend = [input: number, band: number, low: number];
 
-function run(channel: Channel, hz: Curve, q: number, blend: Blend): void {
+function run(
+  channel: Channel,
+  cutoffsHz: Float64Array,
+  q: number,
+  blend: Blend
+): void {
   const [input, band, low] = [blend[0], blend[1] / q, blend[2]];
-  let [state1, state2, g, a, lastHz] = [0, 0, 0, 0, 0];
-  for (let start = 0; start < channel.length; start += BLOCK_FRAMES) {
-    const blockHz = Math.min(HIGHEST_HZ, valueAt(hz, toSeconds(start)));
-    if (blockHz !== lastHz) {
-      g = Math.tan((Math.PI * blockHz) / SAMPLE_RATE_HZ);
-      a = 1 / (1 + g * (g + 1 / q));
-      lastHz = blockHz;
+  const [block, radiansPerHz] = [BLOCK_FRAMES, Math.PI / SAMPLE_RATE_HZ];
+  let [state1, state2, a1, a2, a3] = [0, 0, 0, 0, 0];
+  for (let n = 0, i = 0; i < channel.length; n++) {
+    if (n === 0 || cutoffsHz[n] !== cutoffsHz[n - 1]) {
+      const g = Math.tan(Math.min(HIGHEST_HZ, cutoffsHz[n]!) * radiansPerHz);
+      a1 = 1 / (1 + g * (g + 1 / q));
+      a2 = g * a1;
+      a3 = g * a2;
     }
-    const end = Math.min(channel.length, start + BLOCK_FRAMES);
-    for (let i = start; i < end; i++) {
+    for (const end = Math.min(channel.length, i + block); i < end; i++) {
       const x = channel[i]! + FLOOR;
-      const v1 = a * (state1 + g * (x - state2));
-      const v2 = state2 + g * v1;
+      const v1 = a1 * state1 + a2 * (x - state2);
+      const v2 = state2 + a2 * state1 + a3 * (x - state2);
       state1 = 2 * v1 - state1;
       state2 = 2 * v2 - state2;
       channel[i] = input * x + band * v1 + low * v2;
@@ -45,7 +50,8 @@ function run(channel: Channel, hz: Curve, q: number, blend: Blend): void {
 }
 
 function filter(sound: Sound, hz: Curve, q: number, blend: Blend): Sound {
-  for (const channel of sound) run(channel, hz, q, blend);
+  const cutoffsHz = blockValues(hz, lengthOf(sound));
+  for (const channel of sound) run(channel, cutoffsHz, q, blend);
   return sound;
 }
 

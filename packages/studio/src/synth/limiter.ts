@@ -10,11 +10,16 @@ const RELEASE_FRAMES = toFrames(0.012);
 /** Lets each dip in `gains` recover gradually, going round in one direction. */
 function spread(gains: Float32Array, frames: number, direction: 1 | -1): void {
   const last = gains.length - 1;
+  const recovery = 1 / frames;
   let gain = 1;
   for (let lap = 0; lap < 2; lap++) {
     for (let n = 0; n <= last; n++) {
       const i = direction === 1 ? n : last - n;
-      gain = gains[i] = Math.min(gains[i]!, gain + (1 - gain) / frames);
+      gain += (1 - gain) * recovery;
+      if (gain < gains[i]!) gains[i] = gain;
+      else if (lap === 0) gain = gains[i]!;
+      // The second lap only carries the first one's last dip over the seam.
+      else break;
     }
   }
 }

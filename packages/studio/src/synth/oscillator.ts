@@ -8,11 +8,10 @@ import { SAMPLE_RATE_HZ } from 'shared';
 import type { Random } from './random';
 import {
   BLOCK_FRAMES,
+  blockValues,
   type Curve,
   type Sound,
-  toFrames,
-  toSeconds,
-  valueAt
+  toFrames
 } from './signal';
 
 const TABLE_SIZE = 4096;
@@ -58,16 +57,17 @@ export function oscillator(
   phase = 0
 ): Sound {
   const out = new Float32Array(toFrames(seconds));
+  const [block, stepPerHz] = [BLOCK_FRAMES, TABLE_SIZE / SAMPLE_RATE_HZ];
+  const pitchesHz = blockValues(hz, out.length, block / 2);
   let position = phase * TABLE_SIZE;
-  let tableHz = valueAt(hz, 0);
+  let tableHz = pitchesHz[0]!;
   let table = tableFor(wave, tableHz);
-  for (let start = 0; start < out.length; start += BLOCK_FRAMES) {
-    const blockHz = valueAt(hz, toSeconds(start + BLOCK_FRAMES / 2));
+  for (let n = 0, i = 0; i < out.length; n++) {
+    const blockHz = pitchesHz[n]!;
     if (Math.abs(blockHz / tableHz - 1) > 0.05)
       table = tableFor(wave, (tableHz = blockHz));
-    const step = (blockHz * TABLE_SIZE) / SAMPLE_RATE_HZ;
-    const end = Math.min(out.length, start + BLOCK_FRAMES);
-    for (let i = start; i < end; i++) {
+    const step = blockHz * stepPerHz;
+    for (const end = Math.min(out.length, i + block); i < end; i++) {
       const at = position | 0;
       out[i] = table[at]! + (table[at + 1]! - table[at]!) * (position - at);
       position += step;
@@ -81,13 +81,12 @@ export function oscillator(
 export function modulatedSine(hz: Curve, modulator: Sound): Sound {
   const push = modulator[0]!;
   const out = new Float32Array(push.length);
+  const [block, radiansPerHz] = [BLOCK_FRAMES, (2 * Math.PI) / SAMPLE_RATE_HZ];
+  const pitchesHz = blockValues(hz, out.length, block / 2);
   let phase = 0;
-  let step = 0;
   for (let i = 0; i < out.length; i++) {
-    if (i % BLOCK_FRAMES === 0)
-      step = (2 * Math.PI * valueAt(hz, toSeconds(i))) / SAMPLE_RATE_HZ;
     out[i] = Math.sin(phase + push[i]!);
-    phase += step;
+    phase += pitchesHz[Math.floor(i / block)]! * radiansPerHz;
   }
   return [out];
 }

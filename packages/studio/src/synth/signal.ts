@@ -12,15 +12,27 @@ export type Sound = Channel[];
 export type Curve = number | ((seconds: number) => number);
 
 export const BLOCK_FRAMES = 16;
+/** Reading an import costs a call, which shows at one for every block. */
+const RATE_HZ = SAMPLE_RATE_HZ;
 
 export const toFrames = (seconds: number): number =>
-  Math.round(seconds * SAMPLE_RATE_HZ);
-export const toSeconds = (frames: number): number => frames / SAMPLE_RATE_HZ;
+  Math.round(seconds * RATE_HZ);
+export const toSeconds = (frames: number): number => frames / RATE_HZ;
 export const fromDb = (db: number): number => 10 ** (db / 20);
 export const lengthOf = (sound: Sound): number => sound[0]!.length;
 
-export const valueAt = (curve: Curve, seconds: number): number =>
-  typeof curve === 'number' ? curve : curve(seconds);
+/** `curve` at `offset` frames into each block of a sound `frames` long. */
+export function blockValues(
+  curve: Curve,
+  frames: number,
+  offset = 0
+): Float64Array {
+  const values = new Float64Array(Math.ceil(frames / BLOCK_FRAMES) + 1);
+  if (typeof curve === 'number') return values.fill(curve);
+  for (let n = 0; n < values.length; n++)
+    values[n] = curve(toSeconds(n * BLOCK_FRAMES + offset));
+  return values;
+}
 
 export function silence(frames: number, channels = 1): Sound {
   return Array.from({ length: channels }, () => new Float32Array(frames));
@@ -28,17 +40,14 @@ export function silence(frames: number, channels = 1): Sound {
 
 /** Multiplies by `gain`, in place. */
 export function amplify(sound: Sound, gain: Curve): Sound {
-  const frames = lengthOf(sound);
-  let from = valueAt(gain, 0);
-  for (let start = 0; start < frames; start += BLOCK_FRAMES) {
-    const to = valueAt(gain, toSeconds(start + BLOCK_FRAMES));
-    const slope = (to - from) / BLOCK_FRAMES;
-    const end = Math.min(frames, start + BLOCK_FRAMES);
-    for (const channel of sound) {
-      for (let i = start; i < end; i++)
-        channel[i]! *= from + slope * (i - start);
+  const gains = blockValues(gain, lengthOf(sound));
+  for (const channel of sound) {
+    for (let n = 0, i = 0; i < channel.length; n++) {
+      const slope = (gains[n + 1]! - gains[n]!) / BLOCK_FRAMES;
+      const end = Math.min(channel.length, i + BLOCK_FRAMES);
+      for (let level = gains[n]!; i < end; i++, level += slope)
+        channel[i]! *= level;
     }
-    from = to;
   }
   return sound;
 }
@@ -60,18 +69,23 @@ export function addInto(
 
 /** A new sound, as long and as wide as the longest and widest of `sounds`. */
 export function sum(...sounds: Sound[]): Sound {
-  const total = silence(
-    Math.max(...sounds.map(lengthOf)),
-    Math.max(...sounds.map((sound) => sound.length))
+  const [first, ...others] = sounds.toSorted(
+    (a, b) => lengthOf(b) - lengthOf(a)
   );
-  for (const sound of sounds) addInto(total, sound);
+  const channels = Math.max(...sounds.map((sound) => sound.length));
+  const total = Array.from({ length: channels }, (_, side) =>
+    (first![side] ?? first![0]!).slice()
+  );
+  for (const sound of others) addInto(total, sound);
   return total;
 }
 
 /** A copy with `seconds` of silence after it, for a tail to ring into. */
 export function extend(sound: Sound, seconds: number): Sound {
   const frames = lengthOf(sound) + toFrames(seconds);
-  return addInto(silence(frames, sound.length), sound);
+  const longer = silence(frames, sound.length);
+  longer.forEach((channel, side) => channel.set(sound[side]!));
+  return longer;
 }
 
 export function toMono(sound: Sound): Sound {
