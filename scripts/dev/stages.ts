@@ -1,0 +1,71 @@
+/** The stages of `npm test`, quickest first. All of them run, so one run shows every failure. */
+import { availableParallelism } from 'node:os';
+
+import { run } from '../lib/child';
+import { messageOf } from '../lib/output';
+import { buildPreview } from './preview';
+import { requirePackages, type SystemPackage } from './systemPackages';
+import { tool } from './tool';
+
+const TYPE_PROJECTS = [
+  '.',
+  'packages/client',
+  'packages/client/tsconfig.web.json'
+];
+
+interface Stage {
+  needs?: SystemPackage[];
+  check: () => Promise<void>;
+}
+
+export async function runBrowserTests(args: string[] = []): Promise<void> {
+  await buildPreview();
+  await run([...tool('@playwright/test', 'playwright'), 'test', ...args]);
+}
+
+const STAGES: Record<string, Stage> = {
+  lint: {
+    async check() {
+      await run([...tool('prettier'), '--check', '.']);
+      await run([...tool('eslint'), '.']);
+    }
+  },
+  types: {
+    async check() {
+      for (const project of TYPE_PROJECTS) {
+        await run([...tool('typescript', 'tsc'), '-p', project]);
+      }
+    }
+  },
+  unit: {
+    needs: ['ffmpeg', 'postgresql'],
+    // Jest would leave a core idle, which on two cores doubles the wait.
+    check: () =>
+      run([...tool('jest'), `--maxWorkers=${availableParallelism()}`])
+  },
+  phone: { check: () => run([...tool('tsx'), 'scripts/phone/check.ts']) },
+  browser: { needs: ['chromium'], check: runBrowserTests }
+};
+
+export const STAGE_NAMES = Object.keys(STAGES);
+
+export async function runStages(names: string[]): Promise<void> {
+  const chosen = Object.entries(STAGES).filter(
+    ([name]) => names.length === 0 || names.includes(name)
+  );
+  await requirePackages(chosen.flatMap(([, { needs = [] }]) => needs));
+  const summary: string[] = [];
+  for (const [name, { check }] of chosen) {
+    console.log(`\n== ${name} ==`);
+    const startMs = performance.now();
+    let result = 'passed';
+    await check().catch((error: unknown) => {
+      console.error(messageOf(error));
+      result = 'FAILED';
+      process.exitCode = 1;
+    });
+    const seconds = Math.round((performance.now() - startMs) / 1000);
+    summary.push(`${name} ${result} in ${seconds} s`);
+  }
+  console.log(['', ...summary].join('\n'));
+}
