@@ -3,6 +3,7 @@ import { Command } from 'commander';
 
 import { addDeveloperCommands } from './commands/develop';
 import { addPackCommands } from './commands/packs';
+import { addPostCommands } from './commands/posts';
 import { addServeCommands } from './commands/serve';
 import { addTutorialCommands } from './commands/tutorials';
 import { messageOf } from './lib/output';
@@ -12,6 +13,7 @@ const program = new Command('dj-beat-making').showHelpAfterError();
 addServeCommands(program);
 addPackCommands(program);
 addTutorialCommands(program);
+addPostCommands(program);
 if (IS_CHECKOUT) addDeveloperCommands(program);
 
 program.parseAsync().catch((error: unknown) => {

@@ -12,7 +12,14 @@ async function acceptance(): Promise<void> {
 }
 
 async function bench(names: string[]): Promise<void> {
-  await requirePackages(['chromium', 'cmake', 'ffmpeg', 'g++', 'make']);
+  await requirePackages([
+    'chromium',
+    'cmake',
+    'ffmpeg',
+    'g++',
+    'make',
+    'procps'
+  ]);
   await run([...tool('tsx'), 'bench/run.ts', ...names]);
 }
 

@@ -6,6 +6,7 @@ import {
   openMemoryStore,
   openStore,
   readSettings,
+  seedDemoPosts,
   type Settings,
   type Store
 } from 'backend';
@@ -16,11 +17,18 @@ import { buildPreview } from '../dev/preview';
 import { IS_CHECKOUT, PREVIEW_DIR } from '../lib/paths';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const PARENT_CHECK_MS = 200;
 
 /** Ctrl-C can arrive twice, from the terminal and from npm, so it is always caught. */
 function stopSignal(): AbortSignal {
   const controller = new AbortController();
   for (const name of STOP_SIGNALS) process.on(name, () => controller.abort());
+  if (process.env.npm_lifecycle_event) {
+    // A killed npm takes down the shell between us, which passes nothing on.
+    const shell = process.ppid;
+    const watch = (): unknown => process.ppid === shell || controller.abort();
+    setInterval(watch, PARENT_CHECK_MS).unref();
+  }
   return controller.signal;
 }
 
@@ -76,5 +84,5 @@ export function addServeCommands(program: Command): void {
     .description(
       'the same, with demo posts, on a database that lives in memory'
     )
-    .action(() => serve(openMemoryStore));
+    .action(() => serve(openMemoryStore, seedDemoPosts));
 }

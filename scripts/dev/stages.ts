@@ -18,9 +18,12 @@ interface Stage {
   check: () => Promise<void>;
 }
 
+const playwright = (args: string[]): Promise<void> =>
+  run([...tool('@playwright/test', 'playwright'), 'test', ...args]);
+
 export async function runBrowserTests(args: string[] = []): Promise<void> {
   await buildPreview();
-  await run([...tool('@playwright/test', 'playwright'), 'test', ...args]);
+  await playwright(args);
 }
 
 const STAGES: Record<string, Stage> = {
@@ -42,6 +45,10 @@ const STAGES: Record<string, Stage> = {
     // Jest would leave a core idle, which on two cores doubles the wait.
     check: () =>
       run([...tool('jest'), `--maxWorkers=${availableParallelism()}`])
+  },
+  sound: {
+    needs: ['chromium', 'cmake', 'g++', 'make'],
+    check: () => playwright(['--config', 'tools/sound-tests'])
   },
   phone: { check: () => run([...tool('tsx'), 'scripts/phone/check.ts']) },
   browser: { needs: ['chromium'], check: runBrowserTests }

@@ -24,11 +24,13 @@ function hasDebianPostgres(): boolean {
 
 /** By Debian's name for the package. */
 const IS_PRESENT = {
-  chromium: () => Boolean(process.env.CHROMIUM_PATH) || isOnPath('chromium'),
+  // Elsewhere the tests use Playwright's own.
+  chromium: () => process.platform !== 'linux' || isOnPath('chromium'),
   cmake: () => isOnPath('cmake'),
   ffmpeg: () => isOnPath('ffmpeg'),
   'g++': () => isOnPath('c++'),
   make: () => isOnPath('make'),
+  procps: () => isOnPath('ps'),
   postgresql: () => isOnPath('initdb') || hasDebianPostgres()
 };
 export type SystemPackage = keyof typeof IS_PRESENT;
