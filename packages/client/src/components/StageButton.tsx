@@ -103,7 +103,7 @@ export function StageButton({
         {children}
         {shortcut && (
           <KeyCap
-            shortcuts={[shortcut]}
+            shortcut={shortcut}
             style={isSelected && { color: colors[ink] }}
           />
         )}

@@ -88,7 +88,7 @@ export function PadFace(props: PadFaceProps): ReactElement {
         style={[type, isRoomy ? styles.name : styles.smallName, ink]}>
         {pad.name}
       </Animated.Text>
-      <KeyCap shortcuts={[shortcut]} style={[styles.key, ink]} />
+      <KeyCap shortcut={shortcut} style={[styles.key, ink]} />
       {targets && <TargetOutline targets={targets} slot={slot} />}
     </Animated.View>
   );

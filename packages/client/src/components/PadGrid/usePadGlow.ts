@@ -12,7 +12,7 @@ import {
 import type { Board } from './useBoard';
 
 /** A one-shot's glow sinks to this as it plays out, so a second hit shows. */
-const SPENT_GLOW = 0.72;
+const SPENT_GLOW = 0.8;
 const LONGEST_SINK_MS = 450;
 /** A hit's time shifts a little from one snapshot to the next. */
 const SAME_HIT_MS = 40;

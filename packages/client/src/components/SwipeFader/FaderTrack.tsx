@@ -33,9 +33,14 @@ export const FaderTrack = memo(function FaderTrack({
     'worklet';
     return EDGE_PT + ((value - min) / (max - min)) * (width - 2 * EDGE_PT);
   };
-  const originX = origin === min ? 0 : xOf(origin);
+  // At either end the band runs on past the needle, to the fader's edge.
+  const bandXOf = (value: number): number => {
+    'worklet';
+    return value === min ? 0 : value === max ? width : xOf(value);
+  };
+  const originX = bandXOf(origin);
   const band = useAnimatedStyle(() => {
-    const x = position.get() === origin ? originX : xOf(position.get());
+    const x = bandXOf(position.get());
     return {
       transform: [
         { translateX: (x + originX - width) / 2 },

@@ -125,15 +125,25 @@ export function SwipeFader(props: SwipeFaderProps): ReactElement {
             <StageText variant='section' style={styles.label} {...growth}>
               {label}
             </StageText>
+            {shortcuts?.map((shortcut) => (
+              <KeyCap
+                key={shortcut.code}
+                shortcut={shortcut}
+                style={[
+                  styles.key,
+                  { borderColor: colors.border, backgroundColor: colors.card }
+                ]}
+              />
+            ))}
             <Figure
               testID={`${testID}-value`}
               variant='figure'
+              style={styles.figure}
               {...growth}
               heard={heard}
               format={format}
             />
           </Row>
-          {shortcuts && <KeyCap shortcuts={shortcuts} style={styles.keys} />}
         </View>
       </GestureDetector>
       <ValueBubble
@@ -156,6 +166,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'none'
   },
   narrowWords: { paddingHorizontal: SPACE.sm },
-  label: { flex: 1, opacity: 0.85 },
-  keys: { right: SPACE.md }
+  label: { flexShrink: 1, marginRight: SPACE.xs, opacity: 0.85 },
+  figure: { marginLeft: 'auto', flexShrink: 0 },
+  key: {
+    position: 'static',
+    width: SPACE.lg,
+    textAlign: 'center',
+    borderWidth: 1,
+    borderRadius: SPACE.xs
+  }
 });

@@ -1,4 +1,4 @@
-/** Names a control's keys in its corner, where there is a keyboard. */
+/** Names a control's key, in its corner unless styled otherwise, where there is a keyboard. */
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
@@ -8,18 +8,18 @@ import { HAS_KEYBOARD } from './keyboard';
 import type { Shortcut } from './shortcuts';
 
 export interface KeyCapProps {
-  shortcuts: Shortcut[];
+  shortcut: Shortcut;
   style?: StyleProp<AnimatedStyle<TextStyle>>;
 }
 
-export function KeyCap({ shortcuts, style }: KeyCapProps): ReactElement | null {
+export function KeyCap({ shortcut, style }: KeyCapProps): ReactElement | null {
   const { colors } = useTheme();
   if (!HAS_KEYBOARD) return null;
   return (
     <Animated.Text
       aria-hidden
       style={[styles.cap, { color: colors.muted }, style]}>
-      {shortcuts.map(({ cap }) => cap).join('  ')}
+      {shortcut.cap}
     </Animated.Text>
   );
 }
@@ -27,8 +27,8 @@ export function KeyCap({ shortcuts, style }: KeyCapProps): ReactElement | null {
 const styles = StyleSheet.create({
   cap: {
     position: 'absolute',
-    top: 1,
-    right: SPACE.xs + 1,
+    top: 2,
+    right: SPACE.xs + 2,
     fontSize: TYPE.section.fontSize - 1,
     fontWeight: TYPE.caption.fontWeight
   }
