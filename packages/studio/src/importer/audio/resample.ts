@@ -1,11 +1,14 @@
 /** Converts to 48 kHz with libsamplerate's band-limited sinc, with no delay. */
-import libsamplerate from '@alexanderolsen/libsamplerate-js';
+import {
+  ConverterType,
+  create as createConverter
+} from '@alexanderolsen/libsamplerate-js';
 import { SAMPLE_RATE_HZ } from 'shared';
 
 import { type Clip, frameCount, mapChannels } from './clip';
 
 /** More than the filter reaches, at any pair of rates. */
-const MARGIN_FRAMES = 512;
+const MARGIN_FRAMES = 1024;
 
 const greatestDivisor = (a: number, b: number): number =>
   b === 0 ? a : greatestDivisor(b, a % b);
@@ -34,8 +37,8 @@ function withMargins(
 export async function resample(clip: Clip, isLoop: boolean): Promise<Clip> {
   const { rateHz } = clip;
   if (rateHz === SAMPLE_RATE_HZ) return clip;
-  const converter = await libsamplerate.create(1, rateHz, SAMPLE_RATE_HZ, {
-    converterType: libsamplerate.ConverterType.SRC_SINC_MEDIUM_QUALITY
+  const converter = await createConverter(1, rateHz, SAMPLE_RATE_HZ, {
+    converterType: ConverterType.SRC_SINC_BEST_QUALITY
   });
   // The margin is a whole number of frames at both rates, so it comes off exactly.
   const period = rateHz / greatestDivisor(rateHz, SAMPLE_RATE_HZ);
