@@ -1,6 +1,7 @@
 /** Commands that only a checkout has. */
 import { Argument, type Command } from 'commander';
 
+import { makePackage } from '../dev/package';
 import { runBrowserTests, runStages, STAGE_NAMES } from '../dev/stages';
 import { requirePackages } from '../dev/systemPackages';
 import { tool } from '../dev/tool';
@@ -37,6 +38,12 @@ export function addDeveloperCommands(program: Command): void {
     .command('bench [names...]')
     .description('run every benchmark, or those named')
     .action(bench);
+  program
+    .command('package')
+    .description(
+      "make a tarball of the backend, the editor's tool and the preview"
+    )
+    .action(async () => console.log(await makePackage()));
   program
     .command('hooks')
     .description('check each commit and push, through lefthook')

@@ -1,0 +1,170 @@
+/** The commands as users run them: real processes, on a data folder of their own. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readdirSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { basename, dirname, join } from 'node:path';
+import { STARTER_PACK_ID } from 'shared';
+import { RECIPES } from 'studio';
+
+import {
+  makeFolder,
+  packFolder,
+  packJson
+} from '../../packages/studio/src/importer/__fixtures__/packFolder';
+
+const ROOT = join(__dirname, '../..');
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const children = [];
+let dataDir;
+
+jest.setTimeout(600_000);
+beforeEach(() => (dataDir = join(makeFolder({}), 'data')));
+afterEach(() => children.splice(0).forEach((child) => child.kill()));
+
+function launch(program, args, { env = {}, cwd = ROOT } = {}) {
+  const settings = {
+    DATA_DIR: dataDir,
+    DATABASE_URL: '',
+    HOST: '',
+    PORT: '0',
+    ...env
+  };
+  const child = spawn(program, args, {
+    cwd,
+    env: { ...process.env, ...settings }
+  });
+  children.push(child);
+  const printed = { out: '', err: '' };
+  child.stdout.on('data', (text) => (printed.out += text));
+  child.stderr.on('data', (text) => (printed.err += text));
+  const ended = once(child, 'close').then(([code]) => ({ code, ...printed }));
+  return { child, printed, ended };
+}
+
+const direct = (args, options) =>
+  launch(process.execPath, [join(ROOT, 'scripts/run.mjs'), ...args], options);
+const command = (...args) => direct(args).ended;
+
+async function until(read) {
+  for (;;) {
+    const value = await read();
+    if (value) return value;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  }
+}
+
+async function started(server = direct(['start'])) {
+  const url = await until(() => {
+    if (server.child.exitCode !== null) throw new Error(server.printed.err);
+    return /^Ready: (http:\/\/127\.0\.0\.1:\d+)$/m.exec(
+      server.printed.out
+    )?.[1];
+  });
+  const get = async (path) => (await fetch(url + path)).json();
+  return { ...server, url, get };
+}
+
+it('says in one line that Node is too old', async () => {
+  const pretend =
+    "data:text/javascript,Object.defineProperty(process.versions,'node',{value:'20.9.0'})";
+  const { code, err } = await launch(process.execPath, [
+    '--import',
+    pretend,
+    'scripts/run.mjs',
+    'start'
+  ]).ended;
+  expect(code).toBe(1);
+  expect(err).toMatch(/^This needs Node [\d.]+ or newer, and found 20.9.0.\n$/);
+});
+
+it('says in one line that the port is busy, before it does anything', async () => {
+  const holder = createServer().listen(0, '127.0.0.1');
+  await once(holder, 'listening');
+  const { port } = holder.address();
+  const { code, err } = await direct(['start'], { env: { PORT: `${port}` } })
+    .ended;
+  holder.close();
+  expect([code, err]).toEqual([
+    1,
+    `Port ${port} is in use on 127.0.0.1. Set PORT to a free one.\n`
+  ]);
+  expect(existsSync(dataDir)).toBe(false);
+});
+
+it('finds a folder from where npm run was typed', async () => {
+  const folder = packFolder();
+  const args = ['--prefix', ROOT, 'run', 'pack:check', '--', basename(folder)];
+  const { out } = await launch('npm', args, { cwd: dirname(folder) }).ended;
+  expect(out).toContain('night-shift (0.0 MB) is ready to publish');
+});
+
+it('publishes, refuses, schedules and withdraws while the backend runs', async () => {
+  const { get } = await started();
+  const listed = async () =>
+    (await get('/packs')).find(({ id }) => id === 'night-shift');
+  const publish = (fields) =>
+    command('pack:publish', packFolder({ ...packJson(), ...fields }));
+
+  expect((await publish()).out).toContain('Published night-shift');
+  const first = await listed();
+  expect(first.name).toBe('Night Shift');
+
+  expect(await publish({ name: 'Broken', bpm: 0 })).toMatchObject({
+    code: 1,
+    err: expect.stringContaining('bpm: Must be at least 60')
+  });
+  expect(await listed()).toEqual(first);
+
+  expect((await publish({ releasedAt: '2999-01-01' })).out).toMatch(
+    /Replaced.*from 2999-01-01 00:00 UTC/
+  );
+  expect(await listed()).toBeUndefined();
+  expect((await command('pack:list')).out).toMatch(/night-shift.*scheduled/);
+
+  expect((await command('pack:withdraw', 'night-shift')).code).toBe(0);
+  expect((await command('pack:withdraw', 'night-shift')).code).toBe(1);
+});
+
+it("resumes an interrupted start, a week apart, and leaves an editor's changes alone", async () => {
+  const first = await started();
+  expect(await first.get('/packs')).toContainEqual(
+    expect.objectContaining({ id: STARTER_PACK_ID })
+  );
+  first.child.kill('SIGINT');
+  expect((await first.ended).code).toBe(0);
+  expect(readdirSync(join(dataDir, 'scratch'))).toEqual([]);
+
+  const replaced = RECIPES.at(-1).id;
+  await command('pack:publish', packFolder({ ...packJson(), id: replaced }));
+  await command('pack:withdraw', STARTER_PACK_ID);
+  const { get } = await started();
+  await until(async () => (await get('/packs')).length >= RECIPES.length - 1);
+
+  const packs = await get('/packs');
+  expect(packs.map(({ id }) => id).sort()).toEqual(
+    RECIPES.slice(1)
+      .map(({ id }) => id)
+      .sort()
+  );
+  expect(packs.find(({ id }) => id === replaced).name).toBe('Night Shift');
+  const launches = RECIPES.slice(1, -1).map(
+    ({ id, weeksOld }) =>
+      Date.parse(packs.find((pack) => pack.id === id).releasedAt) +
+      weeksOld * WEEK_MS
+  );
+  expect(new Set(launches).size).toBe(1);
+});
+
+it('serves demo posts from memory, and stops when npm is killed', async () => {
+  const { child, ended, get, url } = await started(
+    launch('npm', ['run', 'backend:memory'])
+  );
+  expect(JSON.stringify(await get('/feed?tab=latest'))).toContain(
+    '"authorHandle":"demo"'
+  );
+  expect(existsSync(dataDir)).toBe(false);
+  child.kill();
+  await ended;
+  await expect(fetch(url)).rejects.toThrow();
+});
