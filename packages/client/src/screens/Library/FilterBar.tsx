@@ -8,16 +8,20 @@ import { Button, IconButton, Row, Text, Toggle } from '../../components';
 import { RADIUS, SPACE, useTheme } from '../../theme';
 import { choose, clearFilters, useChoices } from './filterState';
 import { GenreChips } from './GenreChips';
+import type { ScreenLayout } from './layout';
 import { RefineSheet } from './RefineSheet';
 import { SearchBox } from './SearchBox';
 import type { Library } from './useLibrary';
 
 export interface FilterBarProps {
   library: Library;
-  hasRoom: boolean;
+  layout: ScreenLayout;
 }
 
-export function FilterBar({ library, hasRoom }: FilterBarProps): ReactElement {
+export function FilterBar({
+  library,
+  layout: { hasRoom, isNarrow }
+}: FilterBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const choices = useChoices();
@@ -68,7 +72,8 @@ export function FilterBar({ library, hasRoom }: FilterBarProps): ReactElement {
             testID='clear-filters'
             kind='link'
             isCompact
-            label={t('library.filter.clear')}
+            label={t(`library.filter.${isNarrow ? 'clearShort' : 'clear'}`)}
+            aria-label={t('library.filter.clear')}
             onPress={clearFilters}
           />
         )}
@@ -93,6 +98,5 @@ const styles = StyleSheet.create({
   chips: { flexGrow: 0, marginRight: -SPACE.lg },
   chipsContent: { paddingRight: SPACE.lg },
   status: { flexWrap: 'wrap', gap: 0 },
-  // Its label breaks in two before the whole switch takes another line.
-  toggle: { flexGrow: 1, width: 132, justifyContent: 'flex-end' }
+  toggle: { marginLeft: 'auto' }
 });

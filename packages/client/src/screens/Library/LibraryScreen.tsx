@@ -65,7 +65,7 @@ export function LibraryScreen(): ReactElement {
       {layout && (
         <>
           <View style={[styles.filter, layout.isSidebar && styles.sidebar]}>
-            <FilterBar library={library} hasRoom={layout.hasRoom} />
+            <FilterBar library={library} layout={layout} />
           </View>
           <Fill style={layout.isSidebar && styles.besideSidebar}>
             <Notice library={library} />

@@ -1,6 +1,7 @@
 /** Library's geometry, from a small phone to a tablet. */
 import { SPACE } from '../../theme/tokens';
 
+const NARROW_BELOW = 360;
 const WIDE_FROM = 660;
 const TALL_FROM = 520;
 /** More than an upright tablet reaches with its keyboard open. */
@@ -12,6 +13,8 @@ export interface ScreenLayout {
   isSidebar: boolean;
   /** All 14 genres fit without crowding out the packs. */
   hasRoom: boolean;
+  /** Labels are shortened to keep to one line. */
+  isNarrow: boolean;
   gridWidth: number;
 }
 
@@ -21,6 +24,7 @@ export function screenLayout(width: number, height: number): ScreenLayout {
   return {
     isSidebar,
     hasRoom: isWide && height >= TALL_FROM,
+    isNarrow: isSidebar || width < NARROW_BELOW,
     gridWidth: isSidebar ? width - SIDEBAR_WIDTH : width
   };
 }
