@@ -80,8 +80,9 @@ export function useCatalogue(): UseQueryResult<Pack[]> {
   return useQuery({ ...catalogueQuery, select: packsOf });
 }
 
-/** The pack as it is listed now. It may have been republished since it was shown. */
-export async function refreshListing(pack: Pack): Promise<Pack> {
+/** The packs as they are listed now: one may have been republished meanwhile. */
+export async function refreshListings(packs: Pack[]): Promise<Pack[]> {
   await queryClient.refetchQueries({ queryKey: QUERY_KEY });
-  return known()?.packs.find(({ id }) => id === pack.id) ?? pack;
+  const listed = known()?.packs;
+  return packs.map((pack) => listed?.find(({ id }) => id === pack.id) ?? pack);
 }

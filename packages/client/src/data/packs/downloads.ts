@@ -6,9 +6,10 @@ import { showToast } from '../../components';
 import { t } from '../../i18n';
 import { reportError } from '../../lib/crashReports';
 import { describeFailure } from '../../lib/describeFailure';
-import { refreshListing } from './catalogue';
+import { refreshListings } from './catalogue';
 import { DownloadFault } from './DownloadFault';
 import { install, roomNeededBytes } from './install';
+import { scanDisk } from './installed';
 import { formatSize } from './size';
 
 export interface Download {
@@ -42,6 +43,22 @@ function describeFault(error: unknown, pack: Pack): string {
   });
 }
 
+function offerRetry(message: string, packs: Pack[]): void {
+  // Asking now also finds out whether the backend has gone.
+  const listings = refreshListings(packs);
+  const retry = async (): Promise<unknown> =>
+    Promise.all((await listings).map(downloadPack));
+  showToast(message, { label: t('common.retry'), onPress: () => void retry() });
+}
+
+/** Runs once at start-up: finds the downloaded packs, and those that were cut short. */
+export async function scanPacks(): Promise<void> {
+  const packs = await scanDisk();
+  if (packs.length === 0) return;
+  const name = packs.map((pack) => pack.name).join(', ');
+  offerRetry(t('library.faults.interrupted', { name }), packs);
+}
+
 /**
  * Downloads a pack, or downloads it again: the earlier copy stays until the new
  * one is proven. A failure shows its own toast, with Retry. While that pack is
@@ -63,12 +80,7 @@ export async function downloadPack(pack: Pack): Promise<void> {
     });
   } catch (error) {
     if (signal.aborted) return;
-    // Also finds out whether the backend has gone.
-    const listing = refreshListing(pack);
-    showToast(describeFault(error, pack), {
-      label: t('common.retry'),
-      onPress: () => void listing.then(downloadPack)
-    });
+    offerRetry(describeFault(error, pack), [pack]);
   } finally {
     if (!signal.aborted) show(pack.id, undefined);
   }

@@ -48,9 +48,13 @@ export async function listPackFolders(): Promise<PackFolder[]> {
     .sort((a, b) => b.serial - a.serial);
 }
 
-export async function moveIntoPlace(staged: string, pack: Pack): Promise<void> {
+export function writeListing(folder: string, pack: Pack): Promise<void> {
   const listing = JSON.stringify({ v: LISTING_VERSION, data: pack });
-  await files.write(`${staged}/${LISTING_FILE}`, listing);
+  return files.write(`${folder}/${LISTING_FILE}`, listing);
+}
+
+export async function moveIntoPlace(staged: string, pack: Pack): Promise<void> {
+  await writeListing(staged, pack);
   const [latest] = await listPackFolders();
   const name = [pack.id, pack.archiveSha256, (latest?.serial ?? 0) + 1];
   await files.move(staged, `${PACKS_FOLDER}/${name.join('.')}`);

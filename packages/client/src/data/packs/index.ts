@@ -3,6 +3,7 @@ export {
   cancelDownload,
   type Download,
   downloadPack,
+  scanPacks,
   useDownload
 } from './downloads';
 export type { Edition } from './folders';
@@ -13,7 +14,6 @@ export {
   openedEdition,
   releaseEdition,
   removePack,
-  scanPacks,
   useInstalledPacks
 } from './installed';
 export { type LoadedPreset, loadPreset, PackMissingError } from './loadPreset';

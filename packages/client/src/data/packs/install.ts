@@ -9,7 +9,7 @@ import { reportError } from '../../lib/crashReports';
 import { files, type Transfer } from '../files';
 import { DownloadFault, failAs } from './DownloadFault';
 import { fetchFile } from './fetchFile';
-import { COVER_FILE, moveIntoPlace } from './folders';
+import { COVER_FILE, moveIntoPlace, writeListing } from './folders';
 import { changePacks, STAGING_FOLDER } from './installed';
 import { unpack } from './unpack';
 
@@ -28,6 +28,12 @@ async function demandRoom(bytes: number): Promise<void> {
   }
 }
 
+/** A browser overstates its free space, but names this failure. */
+function isOverQuota(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return error.name === 'QuotaExceededError' || isOverQuota(error.cause);
+}
+
 async function stage(
   pack: Pack,
   staging: string,
@@ -35,6 +41,8 @@ async function stage(
 ): Promise<void> {
   const archive = `${staging}/archive.zip`;
   const folder = `${staging}/pack`;
+  // Tells the next start what was on its way, should the app be killed.
+  await writeListing(staging, pack);
   // A pack whose cover the backend has lost still plays.
   await fetchFile(pack.coverUrl, `${folder}/${COVER_FILE}`, MAX_COVER_BYTES, {
     signal,
@@ -64,6 +72,7 @@ export async function install(pack: Pack, transfer: Transfer): Promise<void> {
   try {
     await stage(pack, staging, transfer);
   } catch (error) {
+    if (isOverQuota(error)) throw new DownloadFault('noRoom', 'Over quota');
     // The native modules report a full disk as all sorts of things.
     await demandRoom(Math.max(SPARE_BYTES, pack.sizeBytes));
     throw error;

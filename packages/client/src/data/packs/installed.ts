@@ -105,11 +105,22 @@ export function changePacks(change: () => Promise<void>): Promise<void> {
   return inTurn(() => change().finally(tidy));
 }
 
-/** Runs once at start-up. */
-export function scanPacks(): Promise<void> {
+/** The first look at the disk. Answers with the downloads that a crash cut short. */
+export async function scanDisk(): Promise<Pack[]> {
+  const begun: Pack[] = [];
   files.unbackedFolder(PACKS_FOLDER);
-  return changePacks(() => files.remove(STAGING_FOLDER)).finally(() => {
+  await changePacks(async () => {
+    for (const name of await files.list(STAGING_FOLDER)) {
+      const pack = await readListing(`${STAGING_FOLDER}/${name}`);
+      if (pack) begun.push(pack);
+    }
+    await files.remove(STAGING_FOLDER);
+  }).finally(() => {
     if (!useInstalled.getState()) useInstalled.setState(new Map(), true);
+  });
+  return begun.filter((pack) => {
+    const installed = useInstalled.getState()?.get(pack.id);
+    return !installed || hasUpdate(pack, installed);
   });
 }
 

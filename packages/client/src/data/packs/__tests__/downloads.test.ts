@@ -167,7 +167,7 @@ describe.each(['ios', 'android'])('a download on %s', (platform) => {
       expect(disk.requested).toEqual([]);
     });
 
-    test.each(['cover.jpg', 'b.flac', 'listing.json'])(
+    test.each(['cover.jpg', 'b.flac', 'pack/listing.json'])(
       'survives a disk that fills up at %s',
       async (name) => {
         disk.beforeChange = (path) => {
@@ -199,6 +199,17 @@ describe.each(['ios', 'android'])('a download on %s', (platform) => {
         expect(filesOnDisk()).toHaveLength(before.length);
       }
       expect(survivors.size).toBe(2);
+    });
+
+    test('is offered again, once, after the app was killed midway', async () => {
+      serve(second, { midway: 'stall' });
+      void app.downloadPack(second.pack);
+      await jest.advanceTimersByTimeAsync(1000);
+      jest.clearAllTimers();
+      app = await launch();
+      await expectRefusal(/app closed while downloading Night Shift/);
+      app = await launch();
+      expect(app.showToast).not.toHaveBeenCalled();
     });
   });
 });
