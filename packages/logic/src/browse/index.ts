@@ -1,2 +1,3 @@
 export * from './filter';
+export { OTHER_GENRE_NAMES } from './search';
 export * from './shelf';

@@ -15,7 +15,7 @@ const NO_MATCH = 0;
 const GENRE_MATCH = 1;
 export const NAME_MATCH = 2;
 
-const OTHER_GENRE_NAMES: Partial<Record<Genre, string[]>> = {
+export const OTHER_GENRE_NAMES: Partial<Record<Genre, string[]>> = {
   'drum-and-bass': ['drum n bass', 'drum bass', 'dnb', 'd&b'],
   'harder-styles': ['hardstyle']
 };

@@ -80,9 +80,11 @@ export function useCatalogue(): UseQueryResult<Pack[]> {
   return useQuery({ ...catalogueQuery, select: packsOf });
 }
 
-/** The packs as they are listed now: one may have been republished meanwhile. */
-export async function refreshListings(packs: Pack[]): Promise<Pack[]> {
-  await queryClient.refetchQueries({ queryKey: QUERY_KEY });
-  const listed = known()?.packs;
-  return packs.map((pack) => listed?.find(({ id }) => id === pack.id) ?? pack);
+export function refreshCatalogue(): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: QUERY_KEY });
+}
+
+/** The pack may have been republished since this listing was taken. */
+export function latestListing(pack: Pack): Pack {
+  return known()?.packs.find(({ id }) => id === pack.id) ?? pack;
 }

@@ -6,7 +6,7 @@ import { showToast } from '../../components';
 import { t } from '../../i18n';
 import { reportError } from '../../lib/crashReports';
 import { describeFailure } from '../../lib/describeFailure';
-import { refreshListings } from './catalogue';
+import { latestListing, refreshCatalogue } from './catalogue';
 import { DownloadFault } from './DownloadFault';
 import { install, roomNeededBytes } from './install';
 import { scanDisk } from './installed';
@@ -45,9 +45,11 @@ function describeFault(error: unknown, pack: Pack): string {
 
 function offerRetry(message: string, packs: Pack[]): void {
   // Asking now also finds out whether the backend has gone.
-  const listings = refreshListings(packs);
-  const retry = async (): Promise<unknown> =>
-    Promise.all((await listings).map(downloadPack));
+  const refreshed = refreshCatalogue();
+  async function retry(): Promise<void> {
+    await refreshed;
+    await Promise.all(packs.map(latestListing).map(downloadPack));
+  }
   showToast(message, { label: t('common.retry'), onPress: () => void retry() });
 }
 
