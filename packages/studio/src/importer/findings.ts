@@ -7,7 +7,7 @@
 export class FileProblem extends Error {}
 
 /** A folder that cannot be published, with every reason. */
-export class FolderError extends Error {
+class FolderError extends Error {
   constructor(
     folder: string,
     readonly problems: string[]

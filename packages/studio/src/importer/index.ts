@@ -1,4 +1,4 @@
-export { FolderError, type ImportOptions } from './findings';
+export type { ImportOptions } from './findings';
 export { importPack } from './importPack';
 export { startPackFolder } from './template';
 export { readTutorialFolder } from './tutorialFolder';

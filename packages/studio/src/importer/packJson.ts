@@ -1,4 +1,5 @@
 /** `pack.json`: the pack's own fields, in the forms in which editors type them. */
+import { OTHER_GENRE_NAMES } from 'logic';
 import {
   bpmSchema,
   contentIdSchema,
@@ -17,10 +18,10 @@ import { choice, momentField, quoted, unquoted } from './fields';
 
 export const PACK_JSON_FILE = 'pack.json';
 
-const OTHER_GENRE_NAMES: Partial<Record<Genre, string[]>> = {
-  'drum-and-bass': ['drum & bass', 'drum n bass', 'dnb', 'd&b'],
+/** Those that Library's search knows, and the short names that it finds by their words. */
+const GENRE_NAMES: Partial<Record<Genre, string[]>> = {
+  ...OTHER_GENRE_NAMES,
   'big-room-house': ['big room'],
-  'harder-styles': ['hardstyle'],
   'downtempo-minimal': ['downtempo', 'minimal']
 };
 
@@ -53,7 +54,7 @@ export const packJsonSchema = z.object({
   id: contentIdSchema,
   name: quoted(displayNameSchema),
   description: packSchema.shape.description.default(''),
-  genre: choice(GENRES, OTHER_GENRE_NAMES),
+  genre: choice(GENRES, GENRE_NAMES),
   bpm: unquoted(bpmSchema),
   priceCoins: unquoted(packSchema.shape.priceCoins),
   releasedAt: momentField.optional(),

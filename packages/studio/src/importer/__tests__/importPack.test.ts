@@ -210,6 +210,19 @@ describe('a pack folder', () => {
   });
 });
 
+it('still opens an archive of format 1', () => {
+  const archiveZip = readFileSync(
+    join(__dirname, '../__fixtures__/archive-v1.zip')
+  );
+  const { manifest, files } = openArchive({ archiveZip });
+  expect(manifest.samples['loop.flac']).toEqual({
+    frames: 24_000,
+    channels: 2,
+    beats: 1
+  });
+  expect(decodeWithFfmpeg(files['loop.flac'])).toHaveLength(24_000);
+});
+
 describe('a tutorial folder', () => {
   const about = {
     id: 'kicks',
