@@ -1,5 +1,4 @@
 /** The commands as users run them: real processes, on a data folder of their own. */
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -12,63 +11,27 @@ import {
   packFolder,
   packJson
 } from '../../packages/studio/src/importer/__fixtures__/packFolder';
+import { launch, stopAll, until, whenReady } from '../__fixtures__/launch';
 
 const ROOT = join(__dirname, '../..');
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-const children = [];
 let dataDir;
 
 jest.setTimeout(600_000);
 beforeEach(() => (dataDir = join(makeFolder({}), 'data')));
-afterEach(() => children.splice(0).forEach((child) => child.kill()));
+afterEach(stopAll);
 
-function launch(program, args, { env = {}, cwd = ROOT } = {}) {
-  const settings = {
-    DATA_DIR: dataDir,
-    DATABASE_URL: '',
-    HOST: '',
-    PORT: '0',
-    ...env
-  };
-  const child = spawn(program, args, {
-    cwd,
-    env: { ...process.env, ...settings }
-  });
-  children.push(child);
-  const printed = { out: '', err: '' };
-  child.stdout.on('data', (text) => (printed.out += text));
-  child.stderr.on('data', (text) => (printed.err += text));
-  const ended = once(child, 'close').then(([code]) => ({ code, ...printed }));
-  return { child, printed, ended };
-}
-
+const run = (program, args, { env = {}, cwd = ROOT } = {}) =>
+  launch(program, args, { cwd, env: { DATA_DIR: dataDir, ...env } });
 const direct = (args, options) =>
-  launch(process.execPath, [join(ROOT, 'scripts/run.mjs'), ...args], options);
+  run(process.execPath, ['scripts/run.mjs', ...args], options);
 const command = (...args) => direct(args).ended;
-
-async function until(read) {
-  for (;;) {
-    const value = await read();
-    if (value) return value;
-    await new Promise((resolve) => setTimeout(resolve, 100));
-  }
-}
-
-async function started(server = direct(['start'])) {
-  const url = await until(() => {
-    if (server.child.exitCode !== null) throw new Error(server.printed.err);
-    return /^Ready: (http:\/\/127\.0\.0\.1:\d+)$/m.exec(
-      server.printed.out
-    )?.[1];
-  });
-  const get = async (path) => (await fetch(url + path)).json();
-  return { ...server, url, get };
-}
+const started = (server = direct(['start'])) => whenReady(server);
 
 it('says in one line that Node is too old', async () => {
   const pretend =
     "data:text/javascript,Object.defineProperty(process.versions,'node',{value:'20.9.0'})";
-  const { code, err } = await launch(process.execPath, [
+  const { code, err } = await run(process.execPath, [
     '--import',
     pretend,
     'scripts/run.mjs',
@@ -95,7 +58,7 @@ it('says in one line that the port is busy, before it does anything', async () =
 it('finds a folder from where npm run was typed', async () => {
   const folder = packFolder();
   const args = ['--prefix', ROOT, 'run', 'pack:check', '--', basename(folder)];
-  const { out } = await launch('npm', args, { cwd: dirname(folder) }).ended;
+  const { out } = await run('npm', args, { cwd: dirname(folder) }).ended;
   expect(out).toContain('night-shift (0.0 MB) is ready to publish');
 });
 
@@ -158,7 +121,7 @@ it("resumes an interrupted start, a week apart, and leaves an editor's changes a
 
 it('serves demo posts from memory, and stops when npm is killed', async () => {
   const { child, ended, get, url } = await started(
-    launch('npm', ['run', 'backend:memory'])
+    run('npm', ['run', 'backend:memory'])
   );
   expect(JSON.stringify(await get('/feed?tab=latest'))).toContain(
     '"authorHandle":"demo"'

@@ -2,6 +2,7 @@
 import { Argument, type Command } from 'commander';
 
 import { makePackage } from '../dev/package';
+import { buildPreview } from '../dev/preview';
 import { runBrowserTests, runStages, STAGE_NAMES } from '../dev/stages';
 import { requirePackages } from '../dev/systemPackages';
 import { tool } from '../dev/tool';
@@ -21,6 +22,7 @@ async function bench(names: string[]): Promise<void> {
     'make',
     'procps'
   ]);
+  await buildPreview();
   await run([...tool('tsx'), 'bench/run.ts', ...names]);
 }
 

@@ -51,7 +51,11 @@ const STAGES: Record<string, Stage> = {
     check: () => playwright(['--config', 'tools/sound-tests'])
   },
   phone: { check: () => run([...tool('tsx'), 'scripts/phone/check.ts']) },
-  browser: { needs: ['chromium'], check: runBrowserTests }
+  browser: { needs: ['chromium'], check: runBrowserTests },
+  package: {
+    needs: ['chromium'],
+    check: () => playwright(['--config', 'tools/package-test'])
+  }
 };
 
 export const STAGE_NAMES = Object.keys(STAGES);

@@ -3,16 +3,17 @@ import type { ImportOptions } from 'studio';
 
 const CLEAR_LINE = '\r\x1b[K';
 
+/** Text from files and users must not be able to steer the terminal. */
+const printable = (text: string): string => text.replace(/\p{Cc}/gu, ' ');
+
 /** A failed connection has an empty message, and its causes in `errors`. */
 export function messageOf(error: unknown): string {
   if (error instanceof AggregateError && !error.message) {
     return error.errors.map(messageOf).join('; ');
   }
-  return error instanceof Error ? error.message : String(error);
+  const message = error instanceof Error ? error.message : String(error);
+  return message.split('\n').map(printable).join('\n');
 }
-
-/** Text from files and users must not be able to steer the terminal. */
-const printable = (text: string): string => text.replace(/\p{Cc}/gu, ' ');
 
 export function printTable(
   headings: string[],

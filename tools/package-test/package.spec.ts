@@ -1,0 +1,79 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, test } from '@playwright/test';
+import { STARTER_PACK_ID } from 'shared';
+
+import { launch, stopAll, whenReady } from '../../scripts/__fixtures__/launch';
+import { makePackage } from '../../scripts/dev/package';
+import { launchChromium } from '../sound-tests/rig/chromium';
+
+/** Runs in the page, and keeps the peak of whatever reaches the speakers. */
+function listen() {
+  const connect = AudioNode.prototype.connect;
+  window.heardPeak = 0;
+  AudioNode.prototype.connect = function (target, ...rest) {
+    if (target instanceof AudioDestinationNode) {
+      const analyser = new AnalyserNode(this.context, { fftSize: 32_768 });
+      const samples = new Float32Array(analyser.fftSize);
+      connect.call(this, analyser);
+      setInterval(() => {
+        analyser.getFloatTimeDomainData(samples);
+        window.heardPeak = Math.max(window.heardPeak, ...samples);
+      }, 100);
+    }
+    return connect.call(this, target, ...rest);
+  };
+}
+
+async function playStarter(url) {
+  const browser = await launchChromium();
+  try {
+    const page = await browser.newPage({
+      hasTouch: true,
+      viewport: { width: 390, height: 844 }
+    });
+    await page.addInitScript(listen);
+    await page.goto(url);
+    const card = page.getByTestId(`pack-card-${STARTER_PACK_ID}`);
+    const [next, start] = ['next', 'start'].map((name) =>
+      page.getByTestId(`onboarding-${name}`)
+    );
+    await expect(async () => {
+      await start.or(next).or(card).first().tap({ timeout: 2000 });
+      await expect(page.getByTestId('pack-download')).toBeVisible({
+        timeout: 1000
+      });
+    }).toPass();
+    await page.getByTestId('pack-download').tap();
+    await page.getByTestId('pack-open').tap();
+    const heardPeak = () => page.evaluate(() => window.heardPeak);
+    expect(await heardPeak()).toBe(0);
+    await expect(async () => {
+      await page.getByTestId('pad-0').tap();
+      expect(await heardPeak()).toBeGreaterThan(0.05);
+    }).toPass();
+  } finally {
+    await browser.close();
+  }
+}
+
+test('the tarball installs in an empty folder, serves, and plays the starter pack', async () => {
+  const cwd = mkdtempSync(join(tmpdir(), 'installed '));
+  const run = (program, ...args) =>
+    launch(program, args, { cwd, env: { DATA_DIR: '' } });
+  try {
+    writeFileSync(join(cwd, 'package.json'), '{}');
+    const installing = run('npm', 'install', '--no-audit', await makePackage());
+    expect(await installing.ended).toMatchObject({ code: 0 });
+    const program = join(cwd, 'node_modules/.bin/dj-beat-making');
+    const { url } = await whenReady(run(program, 'start'));
+    expect((await run(program, 'pack:list').ended).out).toContain(
+      STARTER_PACK_ID
+    );
+    await playStarter(url);
+  } finally {
+    await stopAll();
+    rmSync(cwd, { recursive: true });
+  }
+});
