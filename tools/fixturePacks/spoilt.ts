@@ -41,7 +41,7 @@ export const SPOILT_ARCHIVES: [
         samples: { '../a.flac': { frames: 1, channels: 1 } }
       })
   ],
-  ['no manifest', DAMAGED, (all) => delete all[MANIFEST_FILE]],
+  ['no manifest', DAMAGED, (all) => Reflect.deleteProperty(all, MANIFEST_FILE)],
   [
     'another pack’s manifest',
     DAMAGED,
