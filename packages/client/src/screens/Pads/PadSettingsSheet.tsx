@@ -1,9 +1,10 @@
 /** One pad's settings. They apply as they change, and the pads in view stay playable. */
 import { useFocusEffect } from '@react-navigation/native';
 import { sceneOfSlot } from 'logic';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   BackHandler,
   Platform,
   type StyleProp,
@@ -67,9 +68,15 @@ export function PadSettingsSheet(props: PadSettingsSheetProps): ReactElement {
   const { volume, muteGroup, inCrossfade } = editor.settings;
   const letter = t(`pads.sceneLetter.${sceneOfSlot(slot)}`);
   useBackToClose(onClose);
+  const title = t('pads.settings.title', { name: pad.name });
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <SheetPanel testID='pad-settings' style={[styles.sheet, props.style]}>
+    <SheetPanel
+      testID='pad-settings'
+      role='dialog'
+      aria-label={title}
+      style={[styles.sheet, props.style]}>
       <Row>
         <StageButton
           testID='pad-settings-play'
