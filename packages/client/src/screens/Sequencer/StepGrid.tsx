@@ -1,0 +1,102 @@
+/**
+ * Twelve rows of steps. A step is never smaller than a thumb, so on a phone the
+ * steps scroll sideways past the pads' names, under a line that shows the whole pass.
+ */
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import type { Pad, Pattern } from 'shared';
+
+import { Fill, useSize } from '../../components';
+import { StageText } from '../../components/controls/StageText';
+import { padColors } from '../../components/PadGrid';
+import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
+import { Playhead } from './Playhead';
+import { StepRow } from './StepRow';
+
+const NAME_WIDTH = 76;
+const MAX_ROW_HEIGHT = 64;
+
+export interface StepGridProps {
+  pads: Pad[];
+  pattern: Pattern;
+  playhead: SharedValue<number | null>;
+  onToggle: (pad: number, step: number) => void;
+}
+
+function PadName({ pad }: { pad: Pad }): ReactElement {
+  return (
+    <View style={styles.name}>
+      <StageText
+        variant='caption'
+        numberOfLines={2}
+        style={{ color: padColors(pad.color).lit }}>
+        {pad.name}
+      </StageText>
+    </View>
+  );
+}
+
+export function StepGrid(props: StepGridProps): ReactElement {
+  const { pads, pattern, playhead, onToggle } = props;
+  const { colors } = useTheme();
+  const [size, handleLayout] = useSize();
+  if (!size) return <Fill onLayout={handleLayout} />;
+
+  const shownWidth = size.width - NAME_WIDTH;
+  const stepWidth = Math.max(TARGET, shownWidth / pattern.length);
+  const fitted = Math.floor((size.height - SPACE.md) / pads.length);
+  const height =
+    pads.length * Math.min(MAX_ROW_HEIGHT, Math.max(TARGET, fitted));
+  return (
+    <Fill onLayout={handleLayout}>
+      <View style={[styles.pass, { backgroundColor: colors.border }]}>
+        <Playhead
+          step={playhead}
+          stepWidth={shownWidth / pattern.length}
+          style={{ backgroundColor: colors.text, borderRadius: RADIUS.pill }}
+        />
+      </View>
+      <ScrollView>
+        <View style={[styles.rows, { height }]}>
+          <View style={styles.names}>
+            {pads.map((pad) => (
+              <PadName key={pad.index} pad={pad} />
+            ))}
+          </View>
+          <ScrollView horizontal>
+            <View style={{ width: stepWidth * pattern.length }}>
+              {pads.map((pad) => (
+                <StepRow
+                  key={pad.index}
+                  pad={pad}
+                  steps={pattern.steps[pad.index] ?? []}
+                  onToggle={onToggle}
+                />
+              ))}
+              <Playhead
+                testID='sequencer-playhead'
+                step={playhead}
+                stepWidth={stepWidth}
+                style={{ ...styles.column, borderColor: colors.text }}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </ScrollView>
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  pass: {
+    height: SPACE.xs,
+    marginLeft: NAME_WIDTH,
+    marginBottom: SPACE.sm,
+    borderRadius: RADIUS.pill
+  },
+  rows: { flexDirection: 'row' },
+  names: { width: NAME_WIDTH },
+  name: { flex: 1, justifyContent: 'center', paddingRight: SPACE.xs },
+  column: { borderWidth: 2, borderRadius: RADIUS.small }
+});
