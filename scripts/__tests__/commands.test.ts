@@ -89,6 +89,25 @@ it('publishes, refuses, schedules and withdraws while the backend runs', async (
   expect((await command('pack:withdraw', 'night-shift')).code).toBe(1);
 });
 
+it('publishes and withdraws a tutorial, and warns of a preset that nobody can get', async () => {
+  const json = {
+    id: 'kicks',
+    level: 'beginner',
+    kind: 'interactive',
+    title: 'Kicks',
+    summary: '',
+    presetId: 'typo-1',
+    chart: [{ timeMs: 0, pad: 0, scene: 0 }]
+  };
+  const folder = makeFolder({ 'tutorial.json': JSON.stringify(json) });
+  expect(await command('tutorial:publish', folder)).toMatchObject({
+    code: 0,
+    err: expect.stringContaining('"typo-1"')
+  });
+  await command('tutorial:withdraw', 'kicks');
+  expect((await command('tutorial:list')).out).toMatch(/kicks.*withdrawn/);
+});
+
 it("resumes an interrupted start, a week apart, and leaves an editor's changes alone", async () => {
   const first = await started();
   expect(await first.get('/packs')).toContainEqual(

@@ -1,5 +1,10 @@
 /** The content editor's commands for tutorials. */
-import { listTutorials, publishTutorial, withdrawTutorial } from 'backend';
+import {
+  listPacks,
+  listTutorials,
+  publishTutorial,
+  withdrawTutorial
+} from 'backend';
 import type { Command } from 'commander';
 import { readTutorialFolder } from 'studio';
 
@@ -9,8 +14,18 @@ import { withStore } from '../lib/withStore';
 
 async function publish(folder: string): Promise<void> {
   const bundle = await readTutorialFolder(typedPath(folder), showImport);
-  await withStore((store) => publishTutorial(store, bundle));
-  console.log(`Published ${bundle.listing.id}.`);
+  const { id, presetId } = bundle.listing;
+  const packs = await withStore(async (store) => {
+    await publishTutorial(store, bundle);
+    return listPacks(store);
+  });
+  console.log(`Published ${id}.`);
+  const canBePlayed = packs.some(
+    ({ pack, status }) =>
+      status === 'released' && pack.presetIds.includes(presetId)
+  );
+  if (!canBePlayed)
+    console.error(`Note: no pack in Library has its preset, "${presetId}".`);
 }
 
 async function list(): Promise<void> {

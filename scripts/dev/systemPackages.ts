@@ -54,8 +54,11 @@ export async function requirePackages(needed: SystemPackage[]): Promise<void> {
     );
   }
   console.error(`Installing ${missing.join(', ')} with apt-get…`);
-  await run([...apt, 'update'], { stdio: 'pipe' });
-  await run([...apt, 'install', '-y', '--no-install-recommends', ...missing], {
-    stdio: 'pipe'
-  });
+  const install = ['install', '-y', '--no-install-recommends', ...missing];
+  for (const args of [['update'], install]) {
+    await run([...apt, ...args], {
+      stdio: 'pipe',
+      label: `apt-get ${args.join(' ')}`
+    });
+  }
 }

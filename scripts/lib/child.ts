@@ -29,7 +29,7 @@ export async function finished(
 /** Runs a program, from the root and on this terminal unless told otherwise. */
 export function run(
   [program = '', ...args]: string[],
-  options: SpawnOptions = {}
+  { label, ...options }: SpawnOptions & { label?: string } = {}
 ): Promise<void> {
   const child = spawn(program, args, {
     cwd: ROOT,
@@ -37,5 +37,5 @@ export function run(
     ...options
   });
   const name = program === process.execPath ? args[0] : program;
-  return finished(child, path.basename(name ?? program));
+  return finished(child, label ?? path.basename(name ?? program));
 }
