@@ -122,6 +122,8 @@ export class Output {
   }
 
   private onStall(): void {
+    // Starting may be slow, over Bluetooth above all, and has a time limit of its own.
+    if (this.pendingChanges > 0) return;
     this.stalledTicks += 1;
     if (this.stalledTicks >= GIVE_UP_AFTER_TICKS) this.interrupt('stalled');
     else if (this.stalledTicks === RESTART_AFTER_TICKS) {

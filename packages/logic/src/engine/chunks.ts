@@ -15,7 +15,7 @@ import {
 } from './replay';
 
 const MAX_CHUNK_FRAMES = 10 * SAMPLE_RATE_HZ;
-/** A 20 Hz filter forgets its past by 120 dB in this time. */
+/** 160 ms, in which a 20 Hz filter forgets its past by 120 dB. */
 const RUN_UP_FRAMES = 60 * BLOCK_FRAMES;
 /** Any glide from before this has arrived. */
 const GLIDE_FRAMES = SAMPLE_RATE_HZ / 2;

@@ -2,8 +2,8 @@
 import { SAMPLE_RATE_HZ } from 'shared';
 
 /** Leaves room for six loops and a few hits under the knee. */
-export const MASTER_GAIN = 0.6;
-export const CLIPPER_KNEE = 0.8;
+export const MASTER_GAIN = 0.5;
+const CLIPPER_KNEE = 0.8;
 /** Under 1, since a phone turns down any single block that peaks above it. */
 export const CLIPPER_CEILING = 0.98;
 /** The curve spans this much input either way, and is flat by then. */

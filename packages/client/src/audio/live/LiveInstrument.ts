@@ -149,9 +149,10 @@ export class LiveInstrument implements Instrument {
   }
 
   private handleInterruption(reason: Interruption): void {
+    const isNews = reason !== 'stalled' || this.lights().isSounding;
     this.recorder?.end(reason);
     this.conductor.halt();
-    this.emit('interrupted', reason);
+    if (isNews) this.emit('interrupted', reason);
   }
 
   private setStatus(status: InstrumentStatus): void {

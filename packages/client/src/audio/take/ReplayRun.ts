@@ -35,15 +35,12 @@ export class ReplayRun {
       controlsAt(replay, this.fromFrame)
     );
 
-    // Copying long samples takes a while, so the start is fixed only afterwards.
-    const opening = replay.spans.filter(
-      (span) =>
-        span.fromFrame <= this.fromFrame && span.toFrame > this.fromFrame
-    );
-    this.player.armoury.arm(
-      opening.map((span) => span.slot),
-      output.frame()
-    );
+    // Copying a loop takes a while and none may be late, so the start is fixed afterwards.
+    const loopSlots = replay.spans
+      .filter(({ loops, fromFrame }) => loops && fromFrame <= this.fromFrame)
+      .filter(({ toFrame }) => toFrame > this.fromFrame)
+      .map(({ slot }) => slot);
+    this.player.armoury.arm(loopSlots, output.frame());
     const carried = carriedStarts(replay, this.fromFrame);
     this.shiftFrames = sharedFrame(output.frame()) - this.fromFrame;
     for (const start of carried) this.send({ ...start, fadesIn: true });

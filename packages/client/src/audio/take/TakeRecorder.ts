@@ -42,8 +42,9 @@ export class TakeRecorder {
   }
 
   end(reason: TakeEnd): void {
-    if (this.isOver) return;
     const frames = this.lengthAt(this.catchUp());
+    // Checked only now, since catching up calls listeners, and one may end the take.
+    if (this.isOver) return;
     this.isOver = true;
     this.handOver(frames);
     this.listener.onEnd(reason, frames);
