@@ -1,4 +1,4 @@
-import { FADE_FRAMES, framesPerBeat } from 'logic';
+import { FADE_FRAMES } from 'logic';
 
 import {
   BEAT,
@@ -15,6 +15,7 @@ import {
   steady
 } from './rig/signals';
 import { expect, test } from './rig/test';
+import { driftFrames } from './rig/timing';
 
 const BAR = 4 * BEAT;
 const silentLoop = { wave: steady(BAR, 0), isLoop: true };
@@ -137,36 +138,7 @@ for (const pitchChanges of [0, 200]) {
   test(`a bar at 126 BPM is within 1 ms of the metronome after 10 minutes and ${pitchChanges} pitch changes`, async ({
     play
   }) => {
-    const bar = 4 * framesPerBeat(126);
-    // The loop is on the left alone, so left minus right is the loop without the click.
-    const pads = {
-      0: { wave: pulses(bar), right: steady(bar, 0), isLoop: true }
-    };
-    const setup = {
-      bpm: 126,
-      seconds: 606,
-      keepFromFrame: 602 * SECOND,
-      pads,
-      input: pitchChanges
-    };
-    const { left, right } = await play(
-      setup,
-      async ({ pads, clock, input }) => {
-        pads.hit(0);
-        for (let change = input - 1; change >= 0; change--) {
-          await clock.wait(2900);
-          pads.setEffects({ pitchSemitones: ((change * 7 + 12) % 25) - 12 });
-        }
-        await clock.until(600 * 48_000);
-        pads.setMetronome(true);
-        await clock.wait(5500);
-      }
-    );
-    const downbeat = onsets(
-      left.map((value, frame) => value - right[frame])
-    ).at(-1);
-    const gaps = onsets(right).map((click) => Math.abs(click - downbeat));
-    expect(Math.min(...gaps)).toBeLessThanOrEqual(2);
+    expect(await driftFrames(play, pitchChanges)).toBeLessThanOrEqual(2);
   });
 }
 

@@ -81,18 +81,18 @@ test('a clock that stays stalled leaves no pad lit, however hard they are hit, a
   play
 }) => {
   const { left, value } = await play(
-    { seconds: 2, pads },
-    async ({ pads, clock }) => {
+    { seconds: 2, pads, input: everyStep },
+    async ({ pads, clock, input }) => {
       const told: string[] = [];
       pads.on('interrupted', (reason) => told.push(reason));
       pads.hit(1);
       await clock.wait(200);
       clock.isAudioStalled = true;
+      pads.setPattern(input);
       for (let hit = 0; hit < 1000; hit++) {
         pads.hit(0);
-        pads.stopAll();
+        pads.setSequencer(hit % 2 === 0);
       }
-      pads.hit(1);
       await clock.wait(1500);
       const { isSounding } = pads.lights();
       clock.isAudioStalled = false;

@@ -13,12 +13,11 @@ import {
   steady
 } from './rig/signals';
 import { expect, test } from './rig/test';
+import { heardThroughStall, stepsHeard } from './rig/timing';
 
 const STEP = BEAT / 4;
 const ALL_STEPS = [...Array(16).keys()];
 const tick = { wave: pulses(480) };
-const stepsHeard = (heard: Float32Array) =>
-  onsets(heard).map((frame) => (frame - BEAT_ONE) / STEP);
 
 test('steps 1, 5, 9 and 13 sound on each beat, to the frame, and the playhead follows', async ({
   play
@@ -135,30 +134,22 @@ test('a step on a loop pad plays it once and fades out, and is skipped while it 
   expect(levelAt(left, BEAT_ONE + 18 * STEP)).toBeCloseTo(0.5, 3);
 });
 
-test('a 200 ms JavaScript stall moves no step, and a long one causes no burst', async ({
+test('a 200 ms JavaScript stall moves no step and no loop', async ({
   play
 }) => {
-  const pads = {
-    0: { ...tick, right: steady(480, 0) },
-    1: { wave: steady(BEAT, 0), right: pulses(BEAT), isLoop: true }
-  };
-  const { left, right } = await play(
-    { seconds: 4, pads, input: pattern({ 0: ALL_STEPS }) },
-    async ({ pads, clock, input }) => {
-      pads.setPattern(input);
-      pads.setSequencer(true);
-      pads.hit(1);
-      await clock.wait(400);
-      await clock.stallJavaScript(200);
-      await clock.wait(400);
-      await clock.stallJavaScript(1000);
-      await clock.wait(600);
-    }
-  );
-  expect(stepsHeard(left)).toEqual([
-    0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 16, 17, 18, 19, 20
-  ]);
-  expect(stepsHeard(right)).toEqual([0, 4, 8, 12, 16, 20]);
+  expect(await heardThroughStall(play, 200)).toEqual({
+    steps: [...Array(21).keys()],
+    beats: [0, 4, 8, 12, 16, 20]
+  });
+});
+
+test('the steps that a long stall misses are dropped, with no burst', async ({
+  play
+}) => {
+  expect(await heardThroughStall(play, 1000)).toEqual({
+    steps: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 16, 17, 18, 19, 20],
+    beats: [0, 4, 8, 12, 16, 20]
+  });
 });
 
 test('every step of 24 full rows sounds, at 200 BPM and +12', async ({

@@ -1,6 +1,6 @@
 import { commandSchema } from 'shared';
 
-import { DJ_KIT, DJ_PATTERN, recordSet } from './rig/djSet';
+import { compareWithLive, DJ_KIT, DJ_PATTERN } from './rig/djSet';
 import {
   BEAT,
   BEAT_ONE,
@@ -19,15 +19,9 @@ import { expect, test } from './rig/test';
 test('a rendered take is the live sound to within -60 dB, across borders, sweeps and pitch changes', async ({
   play
 }) => {
-  const input = { pattern: DJ_PATTERN, seconds: 30, keepsAudio: true };
-  const heard = await play({ ...DJ_KIT, seconds: 33, input }, recordSet);
-  const { take, ...rendered } = heard.value.audio;
-
-  expect(heard.value.borders.length).toBeGreaterThan(5);
-  for (const side of ['left', 'right']) {
-    const live = heard[side].subarray(take.startFrame);
-    expect(differenceDb(rendered[side], live)).toBeLessThan(-60);
-  }
+  const { take, borders, differenceDb } = await compareWithLive(play);
+  expect(borders.length).toBeGreaterThan(5);
+  expect(differenceDb).toBeLessThan(-60);
   expect(commandSchema.array().parse(take.commands)).toEqual(take.commands);
   const frames = take.commands.map((command) => command.frame);
   expect(frames).toEqual(frames.toSorted((a, b) => a - b));

@@ -2,8 +2,9 @@
 import type { Pattern } from 'shared';
 
 import type { Kit } from './kit';
+import type { Play } from './players';
 import type { Props } from './rehearse';
-import { BEAT, pattern, SECOND, wave } from './signals';
+import { BEAT, differenceDb, pattern, SECOND, wave } from './signals';
 
 /** A bass note, a lead and a bright partial, so that every filter setting shows. */
 const tone = (hz: number, frames: number, fall: number) =>
@@ -46,26 +47,21 @@ export const DJ_PATTERN = pattern(
   { swing: 20 }
 );
 
-/** Records a take that begins while loops run, and renders it. Sweeps never rest. */
+/** Records a take that begins while loops run. The filter and the mix never rest. */
 export async function recordSet({
   pads,
   clock,
   input,
-  record,
-  render
-}: Props<{ pattern: Pattern; seconds: number; keepsAudio: boolean }>) {
+  record
+}: Props<{ pattern: Pattern; seconds: number }>) {
   pads.setPattern(input.pattern);
   pads.setEffects({ pitchSemitones: 3 });
   [4, 5, 17, 18].forEach(pads.hit);
   pads.setSequencer(true);
   await clock.wait(1300);
 
-  const take = record();
-  for (
-    let move = 0;
-    clock.frame - take.startFrame < input.seconds * 48_000;
-    move++
-  ) {
+  const take = record(input.seconds * 48_000);
+  for (let move = 0; take.ends.length === 0; move++) {
     const sweep = Math.sin(move / 50);
     pads.setEffects({
       filterType: sweep > 0 ? 'highpass' : 'lowpass',
@@ -78,12 +74,20 @@ export async function recordSet({
     if (move % 190 === 0) pads.hit([6, 16, 4][(move / 190) % 3]);
     await clock.wait(16);
   }
-  take.stop();
-  pads.stopAll();
+  return take;
+}
 
-  const startMs = performance.now();
-  const { left, right, borders } = await render(take);
-  const renderMs = performance.now() - startMs;
-  const audio = input.keepsAudio ? { left, right, take } : undefined;
-  return { audio, borders, renderMs };
+/** The set, live and rendered: their largest difference in decibels, and the take. */
+export async function compareWithLive(play: Play) {
+  const input = { pattern: DJ_PATTERN, seconds: 30 };
+  const live = await play({ ...DJ_KIT, seconds: 32, input }, recordSet);
+  const take = live.value;
+  const { value: rendered } = await play(
+    { ...DJ_KIT, seconds: 1, input: take },
+    ({ render, input }) => render(input)
+  );
+  const sides = (['left', 'right'] as const).map((side) =>
+    differenceDb(rendered[side], live[side].subarray(take.startFrame))
+  );
+  return { take, borders: rendered.borders, differenceDb: Math.max(...sides) };
 }

@@ -58,11 +58,19 @@ async function startChromium(): Promise<EnginePlayer> {
   const browser = await launchChromium();
   const page = await browser.newPage();
   await runInPage(page, path.join(__dirname, 'inBrowser.ts'));
-  const play: Play = (setup, script) =>
-    page.evaluate(
-      (job) => globalThis.rehearse(...job),
-      [setup, String(script)]
+  let sentPads;
+  const play: Play = async ({ pads, ...rest }, script) => {
+    // Samples cross into a page slowly, so a kit that is played again stays there.
+    if (pads !== sentPads) {
+      await page.evaluate((kit) => void (globalThis.pads = kit), pads);
+      sentPads = pads;
+    }
+    return page.evaluate(
+      ([setup, text]) =>
+        globalThis.rehearse({ ...setup, pads: globalThis.pads }, text),
+      [rest, String(script)] as const
     );
+  };
   return { play, stop: () => browser.close() };
 }
 
