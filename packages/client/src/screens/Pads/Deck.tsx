@@ -9,7 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Instrument } from '../../audio';
 import { Fill } from '../../components';
 import { PAD_INSET, PadGrid, useBoard } from '../../components/PadGrid';
+import { isRecording } from '../../state/recorder';
 import { SPACE } from '../../theme';
+import { useStoredPatterns } from '../Sequencer/useStoredPatterns';
 import { EffectStrip } from './EffectStrip';
 import { Hint } from './Hint';
 import type { PadsLayout } from './layout';
@@ -30,8 +32,10 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
   const board = useBoard(instrument);
   const tuning = useMemo(() => restoreTuning(instrument), [instrument]);
   const [editedSlot, setEditedSlot] = useState<number | null>(null);
+  useStoredPatterns(instrument);
 
   const handleLongPress = (slot: number): boolean => {
+    if (isRecording()) return false;
     setEditedSlot(slot);
     return true;
   };

@@ -15,6 +15,7 @@ import {
 } from '../../components/PadGrid';
 import { StageButton } from '../../components/StageButton';
 import { SPACE } from '../../theme';
+import { CameraButton, RecordButton } from '../Review/controls';
 import { Tempo } from './Tempo';
 import type { Tuning } from './tuning';
 
@@ -86,10 +87,12 @@ export function TopBar({ board, tuning, columns }: TopBarProps): ReactElement {
           <Tempo board={board} tuning={tuning} />
         </Fill>
         <MetronomeButton board={board} />
+        <RecordButton instrument={instrument} />
         <SequencerButton board={board} />
       </Row>
       <Row>
         <SceneButtons board={board} columns={columns} />
+        <CameraButton />
         <StageButton
           testID='stop-all'
           label={t('pads.stopAll')}
