@@ -140,6 +140,18 @@ test('a long-press opens the settings, and the loop that it stopped rejoins', as
   expect(slotsIn(await ears.after())).toEqual([9]);
 });
 
+test('there is no long-press while recording', async ({
+  page,
+  fingers,
+  ears
+}) => {
+  await fingers.tap('record');
+  await expect(page.getByTestId('record-elapsed')).toBeVisible();
+  await fingers.down('pad-0');
+  expect(slotsIn(await ears.heard(HOLD_S))).toEqual([0]);
+  await expect(page.getByTestId('pad-settings')).toBeHidden();
+});
+
 test('a hit renders nothing in React, and an idle screen draws no frame', async ({
   page,
   fingers,

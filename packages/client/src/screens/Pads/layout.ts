@@ -20,7 +20,7 @@ export function padsLayout(size: Size): PadsLayout {
   const hasPanel = columns === 4 && size.height < 600;
   return {
     columns,
-    panelWidth: hasPanel ? clamp(size.width * 0.4, 272, 380) : null,
+    panelWidth: hasPanel ? clamp(size.width * 0.4, 280, 380) : null,
     faderHeight: hasPanel ? TARGET : clamp(size.height * 0.066, TARGET, 72),
     areFadersStacked: hasPanel && size.height >= 370
   };
