@@ -14,6 +14,7 @@ import {
 import { launch, stopAll, until, whenReady } from '../__fixtures__/launch';
 
 const ROOT = join(__dirname, '../..');
+const ALL_PACKS = '/packs?include=arcade';
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 let dataDir;
 
@@ -65,7 +66,7 @@ it('finds a folder from where npm run was typed', async () => {
 it('publishes, refuses, schedules and withdraws while the backend runs', async () => {
   const { get } = await started();
   const listed = async () =>
-    (await get('/packs')).find(({ id }) => id === 'night-shift');
+    (await get(ALL_PACKS)).find(({ id }) => id === 'night-shift');
   const publish = (fields) =>
     command('pack:publish', packFolder({ ...packJson(), ...fields }));
 
@@ -110,7 +111,7 @@ it('publishes and withdraws a tutorial, and warns of a preset that nobody can ge
 
 it("resumes an interrupted start, a week apart, and leaves an editor's changes alone", async () => {
   const first = await started();
-  expect(await first.get('/packs')).toContainEqual(
+  expect(await first.get(ALL_PACKS)).toContainEqual(
     expect.objectContaining({ id: STARTER_PACK_ID })
   );
   first.child.kill('SIGINT');
@@ -121,9 +122,9 @@ it("resumes an interrupted start, a week apart, and leaves an editor's changes a
   await command('pack:publish', packFolder({ ...packJson(), id: replaced }));
   await command('pack:withdraw', STARTER_PACK_ID);
   const { get } = await started();
-  await until(async () => (await get('/packs')).length >= RECIPES.length - 1);
+  await until(async () => (await get(ALL_PACKS)).length >= RECIPES.length - 1);
 
-  const packs = await get('/packs');
+  const packs = await get(ALL_PACKS);
   expect(packs.map(({ id }) => id).sort()).toEqual(
     RECIPES.slice(1)
       .map(({ id }) => id)
