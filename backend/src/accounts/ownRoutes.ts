@@ -30,7 +30,7 @@ function rename(store: Store, id: string, handle: string): Promise<User> {
   );
 }
 
-/** Sessions, identities, blocks, reports and the wallet go with the user's row. */
+/** Sessions, identities, blocks and reports go with the user's row. */
 async function deleteAccount(store: Store, id: string): Promise<void> {
   await actAs(store, id, async (db) => {
     const { avatar_file } = await requireUser(db, id);
