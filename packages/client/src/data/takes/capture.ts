@@ -75,7 +75,7 @@ async function openLog(id: string, origin: TakeOrigin): Promise<void> {
 /** The video's offset, or null if the video was lost. */
 async function keepVideo(id: string, footage: Footage): Promise<number | null> {
   try {
-    const { file, offsetMs } = await footage;
+    const { file, offsetMs } = await footage();
     await files.adopt(file, takePaths(id).video);
     // Only recovery reads this line, so the video is kept without it.
     await log(id, { type: 'filmed', offsetMs }).catch(reportError);

@@ -1,7 +1,7 @@
 export { beginTake, type LiveTake, type TakeOutcome } from './capture';
 export { describeTakeFault, NoRoomError, TakeDeletedError } from './faults';
 export { AUDIO_TYPE, VIDEO_TYPE } from './folder';
-export { type OpenTake, openTake, storedWaveform } from './loading';
+export { openTake, storedWaveform } from './loading';
 export {
   allRecordings,
   findRecording,
@@ -11,9 +11,4 @@ export {
 } from './recordings';
 export { recoverTakes } from './recovery';
 export { deleteTake } from './removal';
-export {
-  type SavedRecording,
-  type SaveState,
-  saveTake,
-  useSaveState
-} from './saving';
+export { type SavedRecording, saveTake, useSaveState } from './saving';

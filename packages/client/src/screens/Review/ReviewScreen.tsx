@@ -22,7 +22,7 @@ function useAskBeforeLeaving({ id, isSaved }: Recording): void {
     void askToSave().then((answer) => {
       if (answer === 'discard') discard(id);
       if (answer !== 'save') return;
-      save(id);
+      save(id, () => false);
       if (findRecording(id)?.isSaved) navigation.dispatch(data.action);
     });
   });

@@ -25,7 +25,7 @@ export function SaveControl(recording: Recording): ReactElement {
         <Button
           testID='take-save'
           label={t(state.stage === 'stuck' ? 'common.retry' : 'common.save')}
-          onPress={() => save(recording.id)}
+          onPress={() => save(recording.id, () => navigation.isFocused())}
         />
       </>
     );

@@ -6,6 +6,7 @@ import {
   AUDIO_TYPE,
   deleteTake,
   describeTakeFault,
+  findRecording,
   saveTake,
   TakeDeletedError
 } from '../../data/takes';
@@ -16,8 +17,11 @@ function tell(error: unknown): void {
   if (!(error instanceof TakeDeletedError)) showToast(describeTakeFault(error));
 }
 
-export function save(id: string): void {
-  saveTake(id).catch(tell);
+/** Review shows a stopped save itself, so that is told only once it is not in front. */
+export function save(id: string, isInFront: () => boolean): void {
+  saveTake(id).catch((error: unknown) => {
+    if (!isInFront() || !findRecording(id)?.isSaved) tell(error);
+  });
 }
 
 export function discard(id: string): void {

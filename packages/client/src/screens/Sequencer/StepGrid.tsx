@@ -15,13 +15,19 @@ import { Playhead } from './Playhead';
 import { StepRow } from './StepRow';
 
 const NAME_WIDTH = 76;
-const MAX_ROW_HEIGHT = 64;
+const MAX_ROW_HEIGHT = 80;
 
 export interface StepGridProps {
   pads: Pad[];
   pattern: Pattern;
   playhead: SharedValue<number | null>;
   onToggle: (pad: number, step: number) => void;
+}
+
+/** If they do not all fit, the last one shown is cut in half, to say that more follow. */
+function stepWidthIn(width: number, length: number): number {
+  const fitting = width / TARGET;
+  return width / (fitting >= length ? length : Math.floor(fitting - 0.5) + 0.5);
 }
 
 function PadName({ pad }: { pad: Pad }): ReactElement {
@@ -44,7 +50,7 @@ export function StepGrid(props: StepGridProps): ReactElement {
   if (!size) return <Fill onLayout={handleLayout} />;
 
   const shownWidth = size.width - NAME_WIDTH;
-  const stepWidth = Math.max(TARGET, shownWidth / pattern.length);
+  const stepWidth = stepWidthIn(shownWidth, pattern.length);
   const fitted = Math.floor((size.height - SPACE.md) / pads.length);
   const height =
     pads.length * Math.min(MAX_ROW_HEIGHT, Math.max(TARGET, fitted));

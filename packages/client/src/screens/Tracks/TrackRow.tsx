@@ -61,6 +61,7 @@ export const TrackRow = memo(function TrackRow({
   const handleOpen = (): void => {
     // A mouse that has dragged the row still clicks it as it lets go.
     if (!wasSwiped.current) navigation.navigate('Review', { takeId: id });
+    wasSwiped.current = false;
   };
 
   return (
