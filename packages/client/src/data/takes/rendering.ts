@@ -3,6 +3,7 @@
  * does not grow with its length and a later launch can carry on.
  */
 import { roomToRenderBytes, wavBytes, wavFrames, wavHeader } from 'logic';
+import { Platform } from 'react-native';
 import { type Recording, SAMPLE_RATE_HZ } from 'shared';
 
 import type { RenderedChunk } from '../../audio';
@@ -13,8 +14,11 @@ import { takePaths } from './folder';
 import { type OpenTake, openTake, storeWaveform } from './loading';
 import { findRecording, updateRecording } from './recordings';
 
-/** Encoding holds the JavaScript thread, and so any tap: it is done in short pieces. */
-const PIECE_FRAMES = SAMPLE_RATE_HZ / 4;
+/**
+ * On a phone, encoding holds up any tap, so it is done in short pieces. In a
+ * browser it is quick, and each write is a slow transaction.
+ */
+const PIECE_FRAMES = SAMPLE_RATE_HZ * (Platform.OS === 'web' ? 10 : 0.25);
 
 export function requireRecording(id: string): Recording {
   const recording = findRecording(id);

@@ -10,6 +10,8 @@ import { TrackRow } from './TrackRow';
 
 /** In screens. Each row has gestures of its own, so few are kept mounted. */
 const MOUNTED_SCREENS = 5;
+/** Few enough to mount within a frame. */
+const ROWS_PER_BATCH = 2;
 
 const renderRow: ListRenderItem<string> = ({ item }) => <TrackRow id={item} />;
 
@@ -23,6 +25,8 @@ export function TracksScreen(): ReactElement {
       keyExtractor={(id) => id}
       renderItem={renderRow}
       windowSize={MOUNTED_SCREENS}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      updateCellsBatchingPeriod={0}
       contentContainerStyle={usePageStyle()}
       ListEmptyComponent={
         <EmptyState
