@@ -38,6 +38,7 @@ function untilQuiet(instrument: Instrument | null): Promise<void> {
 
 export function createSound(platform: AudioPlatform): Sound {
   const output = new Output(platform);
+  const nowMs = () => platform.nowMs();
   let opened: LiveInstrument | null = null;
   let latestOpening = 0;
   let stopPlayback: (() => void) | null = null;
@@ -73,7 +74,6 @@ export function createSound(platform: AudioPlatform): Sound {
         frames: samples[slot]?.length ?? 0
       }));
       const state = createDeckState(preset.bpm, pads, effects);
-      const nowMs = () => platform.nowMs();
       const made = new LiveInstrument(output, nowMs, preset, samples, state);
       if (opening !== latestOpening) made.close();
       else {

@@ -127,11 +127,16 @@ export function isAtRest(state: DeckState): boolean {
   );
 }
 
-/** The pads whose next tap could start a sound: all but the loops that run or are about to. */
-export function slotsToArm({ pads, stage, issued }: DeckState): number[] {
+/** The pads of one mode whose next tap could start a sound: on a running loop it is a stop. */
+export function slotsToArm(
+  { pads, stage, issued }: DeckState,
+  mode: KitPad['mode']
+): number[] {
   const looping = [...stage.voices.map((voice) => voice.start), ...issued]
     .filter((cue) => cue.type === 'start')
     .filter((start) => start.loops)
     .map((start) => start.slot);
-  return [...pads.keys()].filter((slot) => !looping.includes(slot));
+  return [...pads.keys()].filter(
+    (slot) => pads[slot]?.mode === mode && !looping.includes(slot)
+  );
 }

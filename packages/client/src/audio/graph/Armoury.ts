@@ -1,5 +1,5 @@
 /** Builds voices, and keeps one ready for each pad so that a tap builds nothing. */
-import { clickWave } from 'logic';
+import { clickWave, type Glide } from 'logic';
 import type { AudioBuffer, BaseAudioContext } from 'react-native-audio-api';
 import { SAMPLE_RATE_HZ } from 'shared';
 
@@ -15,7 +15,8 @@ export class Armoury {
 
   constructor(
     private readonly context: BaseAudioContext,
-    private readonly samples: readonly AudioBuffer[]
+    private readonly samples: readonly AudioBuffer[],
+    private readonly levels: readonly Glide[]
   ) {}
 
   /** How many more voices may be built before the clock moves on. */
@@ -24,15 +25,17 @@ export class Armoury {
     return VOICES_PER_BLOCK - count;
   }
 
-  /** Returns whether all of them are now armed. */
-  arm(slots: Iterable<number>, frame: number): boolean {
-    for (const slot of slots) {
-      if (this.armed.has(slot)) continue;
-      if (this.spareVoices(frame) <= 0) return false;
+  /** Arms up to `most` of those that need it. Returns whether none is left over. */
+  arm(slots: readonly number[], frame: number, most = Infinity): boolean {
+    const unarmed = slots.filter((slot) => !this.armed.has(slot));
+    const count = Math.max(0, Math.min(most, this.spareVoices(frame)));
+    for (const slot of unarmed.slice(0, count)) {
       const voice = this.build(slot, frame);
-      if (voice) this.armed.set(slot, voice);
+      if (!voice) continue;
+      voice.setRestingLevel(this.levels[slot]?.target ?? 1);
+      this.armed.set(slot, voice);
     }
-    return true;
+    return unarmed.length <= count;
   }
 
   take(slot: number, frame: number): LiveVoice | undefined {

@@ -18,6 +18,8 @@ export const GRACE_FRAMES = 8 * BLOCK_FRAMES;
 
 export class LiveVoice extends Voice {
   readonly level: GainNode;
+  /** What `level` holds until the voice starts. */
+  restingLevel = 1;
   startFrame = 0;
   /** When it plays out, if the rate stays as it is. */
   private endFrame = Infinity;
@@ -33,6 +35,11 @@ export class LiveVoice extends Voice {
     const level = context.createGain();
     super(context, buffer, level);
     this.level = level;
+  }
+
+  /** Saves the tap from doing it, as long as the pad's level stays put. */
+  setRestingLevel(level: number): void {
+    this.level.gain.value = this.restingLevel = level;
   }
 
   startInto(destination: AudioNode, frame: number, manner: Manner): void {

@@ -32,9 +32,9 @@ export class Player {
     samples: readonly AudioBuffer[],
     controls: Controls
   ) {
-    this.armoury = new Armoury(output.context, samples);
     this.master = new MasterChain(output.context);
     this.glides = new ControlGlides(controls);
+    this.armoury = new Armoury(output.context, samples, this.glides.levels);
     const frame = output.frame();
     if (controls.filter) this.master.engageHighpass(frame);
     follow(this.master.lowpass.detune, this.glides.lowpassCents.from(frame));
@@ -88,7 +88,7 @@ export class Player {
     if (!voice || !level) return;
     const rates = this.glides.rate.from(cue.frame);
     followRates(voice.source.playbackRate, rates, frame);
-    follow(voice.level.gain, level.from(frame));
+    follow(voice.level.gain, level.from(frame), voice.restingLevel);
     voice.startInto(this.master.lowpass, cue.frame, cue);
     voice.noteRate(rates.value, frame);
     for (const move of rates.moves) voice.noteRate(move.to, move.frame);

@@ -16,12 +16,13 @@ export function moveParam(
   else param.setTargetAtTime(to, paramTime(frame), timeConstant);
 }
 
-/** Brings a parameter that is still at its default up to date, moves to come included. */
+/** Brings a parameter that has been at rest up to date, moves to come included. */
 export function follow(
   param: AudioParam,
-  { frame, value, moves, timeConstantFrames }: Course
+  { frame, value, moves, timeConstantFrames }: Course,
+  resting = param.defaultValue
 ): void {
-  if (value !== param.defaultValue) {
+  if (value !== resting) {
     param.setValueAtTime(value, paramTime(frame));
   }
   for (const move of moves) {

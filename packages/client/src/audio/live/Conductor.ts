@@ -34,7 +34,8 @@ export class Conductor {
 
   constructor(
     private readonly output: Output,
-    private readonly samples: readonly AudioBuffer[],
+    /** Let go on closing, since a screen may hold a closed instrument for long. */
+    public samples: readonly AudioBuffer[],
     public state: DeckState,
     /** After each step, with what has become the past. */
     private readonly onStep: (played: Command[], frame: number) => void
@@ -100,6 +101,7 @@ export class Conductor {
     this.isClosed = true;
     this.player?.close();
     this.player = null;
+    this.samples = [];
   }
 
   /** Arming waits for a tick, so that it never comes between two fingers of one chord. */
@@ -109,7 +111,13 @@ export class Conductor {
     return !isArmed || !isAtRest(this.state);
   };
 
+  /** Loops are long to copy, so they are armed one a tick, and no tap waits long behind them. */
   private arm(frame: number): boolean {
-    return this.player?.armoury.arm(slotsToArm(this.state), frame) ?? true;
+    const { player, state } = this;
+    return (
+      player === null ||
+      (player.armoury.arm(slotsToArm(state, 'oneShot'), frame) &&
+        player.armoury.arm(slotsToArm(state, 'loop'), frame, 1))
+    );
   }
 }

@@ -48,7 +48,7 @@ export class LiveInstrument implements Instrument {
     private readonly output: Output,
     private readonly nowMs: () => number,
     readonly preset: Preset,
-    readonly samples: readonly AudioBuffer[],
+    samples: readonly AudioBuffer[],
     state: DeckState
   ) {
     this.shownVersion = lightsVersion(state, 0);
@@ -60,6 +60,10 @@ export class LiveInstrument implements Instrument {
       onSettled: () => this.handleSettled()
     });
     this.handleSettled();
+  }
+
+  get samples(): readonly AudioBuffer[] {
+    return this.conductor.samples;
   }
 
   status = (): InstrumentStatus => this.currentStatus;
