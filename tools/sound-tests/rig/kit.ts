@@ -21,7 +21,7 @@ export interface Kit {
 const channelsOf = ({ wave, right }: TestPad) =>
   right ? [wave, right] : [wave];
 
-export function floatWav(channels: Float32Array[]): ArrayBuffer {
+function floatWav(channels: Float32Array[]): ArrayBuffer {
   const count = channels.length;
   const dataBytes = 4 * count * channels[0].length;
   const bytes = new ArrayBuffer(44 + dataBytes);
