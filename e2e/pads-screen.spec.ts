@@ -84,6 +84,30 @@ test.describe('with a mouse', () => {
   });
 });
 
+test.describe('with reduced motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('a held pad keeps its size, and its ring moves only by whole beats', async ({
+    page,
+    fingers,
+    ears
+  }) => {
+    await fingers.down('pad-6', 'fx-filter');
+    const turns = new Set();
+    for (let look = 0; look < 12; look++) {
+      await ears.heard(0.1);
+      const styles = await page.getByTestId('pad-6').innerHTML();
+      for (const [move] of styles.matchAll(/(rotate|scale)\(.*?\)/g))
+        turns.add(move);
+    }
+    const quarters = [0, 90, 180, 270, 360].map((by) => `rotate(${by}deg)`);
+    expect(turns.size).toBeGreaterThan(2);
+    expect(['scale(1)', ...quarters]).toEqual(
+      expect.arrayContaining([...turns])
+    );
+  });
+});
+
 test('a screen reader gets each pad’s name and state, and can press and adjust', async ({
   page,
   ears

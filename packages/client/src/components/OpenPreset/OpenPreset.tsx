@@ -24,6 +24,20 @@ export interface OpenPresetProps {
   children: (instrument: Instrument) => ReactNode;
 }
 
+function Back(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon='back'
+      tone='text'
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+      style={styles.back}
+    />
+  );
+}
+
 /** A browser starts sound only once a finger has lifted, so this is a press. */
 function TapToStart({ instrument }: { instrument: Instrument }): ReactNode {
   const { t } = useTranslation();
@@ -34,13 +48,17 @@ function TapToStart({ instrument }: { instrument: Instrument }): ReactNode {
   );
   if (!isHeld) return null;
   return (
-    <Tappable
-      testID='tap-to-start'
-      onPress={() => sound.wake()}
-      style={[styles.cover, { backgroundColor: colors.scrim }]}>
-      <Icon name='play' size={56} isFilled />
-      <Text variant='heading'>{t('pads.open.tapToStart')}</Text>
-    </Tappable>
+    <SafeAreaView
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
+      <Tappable
+        testID='tap-to-start'
+        onPress={() => sound.wake()}
+        style={styles.cover}>
+        <Icon name='play' size={56} isFilled />
+        <Text variant='heading'>{t('pads.open.tapToStart')}</Text>
+      </Tappable>
+      <Back />
+    </SafeAreaView>
   );
 }
 
@@ -50,8 +68,6 @@ export function OpenPreset({
   effectsOf,
   children
 }: OpenPresetProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const [opening, reopen] = useOpenPreset(packId, presetId, effectsOf);
 
   if (opening.kind === 'open') {
@@ -64,13 +80,7 @@ export function OpenPreset({
   }
   return (
     <SafeAreaView style={styles.waiting}>
-      <IconButton
-        icon='back'
-        tone='text'
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-        style={styles.back}
-      />
+      <Back />
       {opening.kind === 'loading' ? (
         <Loading />
       ) : (

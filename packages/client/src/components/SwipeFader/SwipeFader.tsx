@@ -2,13 +2,12 @@
  * A button that is swiped sideways to set a value, and double-tapped to reset it.
  * While the finger moves, React renders only the figure.
  */
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import useLatestCallback from 'use-latest-callback';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { type StoreApi, useStore } from 'zustand';
 
 import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
 import { adjustProps } from '../controls/assistive';
@@ -22,20 +21,16 @@ import type { TextProps } from '../Text';
 import { useSize } from '../useSize';
 import { FaderTrack } from './FaderTrack';
 import { clampValue, type FaderRange, stepLength } from './swipe';
+import { type FaderValueProps, useFaderValue } from './useFaderValue';
 import { useSwipe } from './useSwipe';
 import { ValueBubble } from './ValueBubble';
 
 /** Below this, the label and the figure have little room to grow. */
 const NARROW_PT = 170;
 
-export interface SwipeFaderProps extends FaderRange {
+export interface SwipeFaderProps extends FaderRange, FaderValueProps {
   label: string;
-  value: number;
   format: (value: number) => string;
-  /** Every new value, at once. It should not render. */
-  onChange: (value: number) => void;
-  /** The finger has lifted: the time to set `value` and to store it. */
-  onSettle: (value: number) => void;
   /** Where the band grows from, if not from neutral. */
   origin?: number;
   /** The least travel for a step, where each must be hit exactly. */
@@ -62,28 +57,9 @@ export function SwipeFader(props: SwipeFaderProps): ReactElement {
   const { colors } = useTheme();
   const [size, handleLayout] = useSize();
   const range = useMemo(() => ({ min, max, neutral }), [min, max, neutral]);
-  const [heard] = useState(() => createStore(() => value));
-  const position = useSharedValue(value);
+  const { position, heard, change, settle, jumpTo } = useFaderValue(props);
   const finger = useSharedValue<Touch | null>(null);
 
-  useEffect(() => {
-    if (heard.getState() === value) return;
-    heard.setState(value, true);
-    position.set(value);
-  }, [value, heard, position]);
-
-  const change = useLatestCallback((next: number) => {
-    props.onChange(next);
-    heard.setState(next, true);
-  });
-  const settle = useLatestCallback((next: number) => {
-    change(next);
-    props.onSettle(next);
-  });
-  const jumpTo = (next: number): void => {
-    position.set(next);
-    settle(next);
-  };
   const step = (direction: number): void =>
     jumpTo(
       clampValue(heard.getState() + direction * (props.stride ?? 1), range)

@@ -27,8 +27,8 @@ export function KeyCap({ shortcut, style }: KeyCapProps): ReactElement | null {
 const styles = StyleSheet.create({
   cap: {
     position: 'absolute',
-    top: 2,
-    right: SPACE.xs + 2,
+    top: 3,
+    right: SPACE.sm - 1,
     fontSize: TYPE.section.fontSize - 1,
     fontWeight: TYPE.caption.fontWeight
   }
