@@ -88,7 +88,10 @@ test('cancelled touches hold no pad and open no sheet, and the next tap sounds',
   fingers,
   ears
 }) => {
-  const face = page.getByTestId('pad-1').locator('> *');
+  const face = page
+    .getByTestId('pad-1')
+    .getByTestId('shown-face')
+    .locator('> *');
   await fingers.down(...pads(0, 1, 2));
   await expect(face).not.toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
   await fingers.cancel();

@@ -30,7 +30,11 @@ export const light = (
   page: Page,
   pad: number,
   state: 'playing' | 'waiting' | 'silenced'
-) => page.getByTestId(`pad-${pad}`).getByTestId(`light-${state}`);
+) =>
+  page
+    .getByTestId(`pad-${pad}`)
+    .getByTestId('shown-face')
+    .getByTestId(`light-${state}`);
 
 export const test = base.extend({
   page: async ({ page }, use) => {

@@ -1,4 +1,9 @@
-/** One pad as a control: for fingers, for the keyboard and for a screen reader. */
+/**
+ * One pad as a control: for fingers, for the keyboard and for a screen reader.
+ * Both scenes' faces stay mounted: rendering twelve anew would hold up the hit
+ * that follows a change of scene.
+ */
+import { sceneOfSlot } from 'logic';
 import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -89,16 +94,28 @@ export function PadCell(props: PadCellProps): ReactElement {
           role='button'
           aria-label={t(`pads.pad.${pad.mode}`, { name: pad.name })}
           {...pressProps(play, settings)}
-          style={[styles.cell, cell]}>
-          <PadFace
-            board={board}
-            pad={pad}
-            slot={slot}
-            cell={cell}
-            isHeld={isHeld}
-            shortcut={shortcut}
-            targets={props.targets}
-          />
+          style={cell}>
+          {board.instrument.preset.scenes.map(({ index: scene, pads }) => {
+            const face = pads[index];
+            const isShown = scene === sceneOfSlot(slot);
+            return (
+              face && (
+                <View
+                  key={scene}
+                  testID={isShown ? 'shown-face' : undefined}
+                  style={[styles.face, !isShown && styles.hidden]}>
+                  <PadFace
+                    board={board}
+                    pad={face}
+                    scene={scene}
+                    grid={grid}
+                    isHeld={isHeld}
+                    targets={props.targets}
+                  />
+                </View>
+              )
+            );
+          })}
         </View>
       </GestureDetector>
     </View>
@@ -107,5 +124,10 @@ export function PadCell(props: PadCellProps): ReactElement {
 
 const styles = StyleSheet.create({
   place: { position: 'absolute' },
-  cell: { padding: PAD_INSET }
+  face: {
+    ...StyleSheet.absoluteFill,
+    margin: PAD_INSET,
+    pointerEvents: 'none'
+  },
+  hidden: { opacity: 0 }
 });

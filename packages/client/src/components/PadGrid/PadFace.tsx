@@ -1,24 +1,25 @@
 /** What a pad looks like. Its parts follow the size of its cell. */
-import { type ReactElement, useMemo } from 'react';
+import { slotOf } from 'logic';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   type DerivedValue,
   useAnimatedStyle,
   useReducedMotion
 } from 'react-native-reanimated';
-import type { Pad } from 'shared';
+import type { Pad, SceneIndex } from 'shared';
 
 import { SPACE, TYPE, useTheme } from '../../theme';
 import { KeyCap } from '../controls/KeyCap';
-import type { Shortcut } from '../controls/shortcuts';
+import { padShortcut } from '../controls/shortcuts';
 import { STAGE_TEXT_SCALE } from '../controls/StageText';
-import type { Size } from '../useSize';
+import { type Grid, padRect } from './geometry';
 import { LoopRing } from './LoopRing';
 import { padColors } from './padColors';
 import { PadGround } from './PadGround';
 import { PadSymbol } from './PadSymbol';
 import { TargetOutline, type Targets } from './TargetOutline';
-import type { Board } from './useBoard';
+import { type Board, useScene } from './useBoard';
 import { usePadGlow } from './usePadGlow';
 
 /** Below this, a pad's shorter side has room for only a small label. */
@@ -28,15 +29,25 @@ const LARGE_PT = 180;
 export interface PadFaceProps {
   board: Board;
   pad: Pad;
-  slot: number;
-  cell: Size;
+  scene: SceneIndex;
+  grid: Grid;
   isHeld: DerivedValue<boolean>;
-  shortcut: Shortcut;
   targets?: Targets;
 }
 
-export function PadFace(props: PadFaceProps): ReactElement {
-  const { board, pad, slot, cell, isHeld, shortcut, targets } = props;
+/** Keeps the other scene's names from whoever reads or searches the screen. */
+function WhileShown(
+  props: Pick<PadFaceProps, 'board' | 'scene'> & { children: ReactNode }
+): ReactNode {
+  return useScene(props.board) === props.scene && props.children;
+}
+
+export const PadFace = memo(function PadFace(
+  props: PadFaceProps
+): ReactElement {
+  const { board, pad, scene, grid, isHeld, targets } = props;
+  const slot = slotOf(scene, pad.index);
+  const cell = padRect(pad.index, grid);
   const { canvas, text } = useTheme().colors;
   const shades = useMemo(() => padColors(pad.color), [pad.color]);
   const glow = usePadGlow(board, slot);
@@ -82,20 +93,25 @@ export function PadFace(props: PadFaceProps): ReactElement {
           glow={glow}
         />
       </View>
-      <Animated.Text
-        numberOfLines={isNarrow ? 2 : 1}
-        maxFontSizeMultiplier={STAGE_TEXT_SCALE}
-        style={[type, isRoomy ? styles.name : styles.smallName, ink]}>
-        {pad.name}
-      </Animated.Text>
-      <KeyCap shortcut={shortcut} style={[styles.key, ink]} />
+      <WhileShown board={board} scene={scene}>
+        <Animated.Text
+          numberOfLines={isNarrow ? 2 : 1}
+          maxFontSizeMultiplier={STAGE_TEXT_SCALE}
+          style={[type, isRoomy ? styles.name : styles.smallName, ink]}>
+          {pad.name}
+        </Animated.Text>
+        <KeyCap
+          shortcut={padShortcut(pad.index, grid.columns)}
+          style={[styles.key, ink]}
+        />
+      </WhileShown>
       {targets && <TargetOutline targets={targets} slot={slot} />}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  face: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'none' },
+  face: { flex: 1, justifyContent: 'flex-end' },
   middle: {
     ...StyleSheet.absoluteFill,
     bottom: SPACE.sm,

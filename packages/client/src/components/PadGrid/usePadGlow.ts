@@ -38,18 +38,15 @@ export function usePadGlow({ lights }: Board, slot: number): PadGlow {
       const light = lights.get().pads[slot];
       const isPlaying = light?.state === 'playing';
       return {
-        slot,
         startedAtMs: isPlaying ? light.startedAtMs : null,
         lengthMs: isPlaying ? light.endsAtMs - light.startedAtMs : 0
       };
     },
     (now, last) => {
-      const before = now.slot === last?.slot ? last.startedAtMs : undefined;
+      const before = last?.startedAtMs ?? null;
       if (now.startedAtMs === null) {
-        if (before === undefined) glow.set(0);
-        else if (before !== null) {
+        if (before !== null)
           glow.set(withTiming(0, { duration: AFTERGLOW_MS }));
-        }
         return;
       }
       if (Math.abs(now.startedAtMs - (before ?? Infinity)) < SAME_HIT_MS)

@@ -1,6 +1,6 @@
 /** Keyboard shortcuts, for the screen in front. */
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Shortcut } from './shortcuts';
@@ -22,7 +22,7 @@ export function useShortcut(
   const handlePress = useLatestCallback(onPress);
   const { code, repeats = false } = shortcut ?? {};
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (code === undefined) return;
     const handleKey = (event: KeyboardEvent): void => {
       if (event.code !== code || !isForThePage(event)) return;
