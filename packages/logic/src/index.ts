@@ -1,4 +1,3 @@
-export * from './arcade';
 export * from './beat';
 export * from './browse';
 export * from './engine';

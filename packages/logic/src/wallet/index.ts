@@ -1,1 +1,2 @@
-export {};
+export * from './dealings';
+export { addsToEntries, mergeEntries, walletOf } from './ledger';

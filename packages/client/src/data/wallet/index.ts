@@ -1,0 +1,1 @@
+export { addToWallet, unlockPack, useWallet } from './walletStore';
