@@ -21,7 +21,11 @@ const DOORS = {
   'react-native-zip-archive': 'data/files/**',
   'react-native-mmkv': 'data/keyValue.ts',
   '@react-native-community/netinfo': 'lib/connection.ts',
-  'react-native-config': 'lib/settings.ts'
+  'react-native-config': 'lib/settings.ts',
+  'react-native-video': 'components/VideoPlayer.tsx',
+  'react-native-vision-camera': 'lib/camera/**',
+  'react-native-permissions': 'lib/camera/**',
+  'react-native-share': 'lib/shareFile.ts'
 };
 
 /** Lets the source in `folder` import no workspace but those in `allowed`. */

@@ -1,9 +1,16 @@
 /** Everything that runs for the life of the app, started once before the first screen. */
+import { scanPacks } from '../data/packs';
+import { recoverTakes } from '../data/takes';
 import { watchConnection } from '../lib/connection';
 import { reportError } from '../lib/crashReports';
 import { refreshQueriesWithApp } from '../lib/queries';
 
-const SERVICES: (() => unknown)[] = [watchConnection, refreshQueriesWithApp];
+const SERVICES: (() => unknown)[] = [
+  watchConnection,
+  refreshQueriesWithApp,
+  scanPacks,
+  recoverTakes
+];
 
 /** A service that fails is reported, and never keeps the app or the others from starting. */
 export function startServices(): void {

@@ -1,6 +1,8 @@
 /** The scrolling body of a screen: clear of the keyboard and the home bar. */
-import type { ReactElement } from 'react';
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { type ReactElement, use } from 'react';
 import {
+  KeyboardAvoidingView,
   ScrollView,
   type ScrollViewProps,
   StyleSheet,
@@ -17,17 +19,23 @@ export function usePageStyle(): ViewStyle[] {
 }
 
 export function Page(props: ScrollViewProps): ReactElement {
+  const headerHeight = use(HeaderHeightContext);
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps='handled'
-      contentContainerStyle={usePageStyle()}
-      {...props}
-    />
+    <KeyboardAvoidingView
+      behavior='padding'
+      keyboardVerticalOffset={headerHeight}
+      style={styles.fill}>
+      <ScrollView
+        keyboardShouldPersistTaps='handled'
+        contentContainerStyle={usePageStyle()}
+        {...props}
+      />
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: {
     flexGrow: 1,
     alignSelf: 'center',

@@ -3,12 +3,13 @@
  * target that shows it was pressed. Controls beside the pads are built on
  * gesture-handler instead, since this one follows a single finger.
  */
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle
 } from 'react-native';
 
@@ -16,6 +17,7 @@ import { TARGET } from '../theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 export function Tappable({ style, ...rest }: TappableProps): ReactElement {

@@ -2,7 +2,8 @@
 import {
   DarkTheme,
   DefaultTheme,
-  NavigationContainer
+  NavigationContainer,
+  type NavigationState
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -12,18 +13,13 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LatencyScreen } from '../screens/Arcade/LatencyScreen';
-import { LevelScreen } from '../screens/Arcade/LevelScreen';
+import { deferEdgeGestures } from '../lib/edgeGestures';
 import { PackDetailScreen } from '../screens/PackDetail/PackDetailScreen';
 import { PadsScreen } from '../screens/Pads/PadsScreen';
-import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SequencerScreen } from '../screens/Sequencer/SequencerScreen';
-import { SignInScreen } from '../screens/SignIn/SignInScreen';
-import { LessonScreen } from '../screens/Tutorials/LessonScreen';
-import { TutorialVideoScreen } from '../screens/Tutorials/TutorialVideoScreen';
+import { StoreScreen } from '../screens/Store/StoreScreen';
 import { PALETTES, useTheme } from '../theme';
-import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
 import { Stage } from './Stage';
 import { Tabs } from './Tabs';
@@ -34,8 +30,15 @@ const STAGE_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   // iOS 26 takes a swipe from anywhere on the screen as Back.
   gestureEnabled: false,
+  // Android's back and home swipes then take a second swipe.
+  navigationBarHidden: true,
   contentStyle: { backgroundColor: PALETTES.dark.screen }
 };
+
+function handleStateChange(state?: NavigationState): void {
+  const shown = state?.routes[state.index]?.name;
+  deferEdgeGestures(shown === 'Pads' || shown === 'Sequencer');
+}
 
 function useNavigationTheme(): ReactNavigation.Theme {
   const { colors, scheme } = useTheme();
@@ -51,14 +54,14 @@ export function Screens(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
-  const titled = (
-    name: 'Review' | 'Latency' | 'SignIn' | 'Profile' | 'Store'
-  ): NativeStackNavigationOptions => ({ title: t(`common.screens.${name}`) });
+  const titled = (name: 'Review' | 'Store'): NativeStackNavigationOptions => ({
+    title: t(`common.screens.${name}`)
+  });
 
   return (
     <NavigationContainer
-      ref={navigationRef}
       theme={useNavigationTheme()}
+      onStateChange={handleStateChange}
       documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{
@@ -74,34 +77,21 @@ export function Screens(): ReactElement {
           options={{ headerShown: false }}
         />
         <Stack.Screen name='PackDetail' component={PackDetailScreen} />
-        <Stack.Screen name='TutorialVideo' component={TutorialVideoScreen} />
         <Stack.Screen
           name='Review'
           component={ReviewScreen}
           options={titled('Review')}
         />
         <Stack.Screen
-          name='Latency'
-          component={LatencyScreen}
-          options={titled('Latency')}
-        />
-        <Stack.Screen
-          name='SignIn'
-          component={SignInScreen}
-          options={titled('SignIn')}
-        />
-        <Stack.Screen
-          name='Profile'
-          component={ProfileScreen}
-          options={titled('Profile')}
+          name='Store'
+          component={StoreScreen}
+          options={titled('Store')}
         />
         <Stack.Group
           screenOptions={STAGE_OPTIONS}
           screenLayout={({ children }) => <Stage>{children}</Stage>}>
           <Stack.Screen name='Pads' component={PadsScreen} />
           <Stack.Screen name='Sequencer' component={SequencerScreen} />
-          <Stack.Screen name='Level' component={LevelScreen} />
-          <Stack.Screen name='Lesson' component={LessonScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,15 +1,12 @@
-/** The five places that a player browses from. */
+/** The places that a player browses from. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Glyph, Icon } from '../components';
-import { ArcadeScreen } from '../screens/Arcade/ArcadeScreen';
-import { CommunityScreen } from '../screens/Community/CommunityScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { TracksScreen } from '../screens/Tracks/TracksScreen';
-import { TutorialsScreen } from '../screens/Tutorials/TutorialsScreen';
 import { useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 import { TabHeader } from './TabHeader';
@@ -18,10 +15,7 @@ const BAR_HEIGHT = 56;
 
 const ICONS: Record<keyof TabRoutes, Glyph> = {
   Library: 'library',
-  Arcade: 'arcade',
-  Tutorials: 'tutorials',
-  Tracks: 'tracks',
-  Community: 'community'
+  Tracks: 'tracks'
 };
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -47,10 +41,7 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: BAR_HEIGHT + bottom }
       })}>
       <Tab.Screen name='Library' component={LibraryScreen} />
-      <Tab.Screen name='Arcade' component={ArcadeScreen} />
-      <Tab.Screen name='Tutorials' component={TutorialsScreen} />
       <Tab.Screen name='Tracks' component={TracksScreen} />
-      <Tab.Screen name='Community' component={CommunityScreen} />
     </Tab.Navigator>
   );
 }

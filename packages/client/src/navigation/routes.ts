@@ -5,27 +5,16 @@ import type { SceneIndex } from 'shared';
 
 export type TabRoutes = {
   Library: undefined;
-  Arcade: undefined;
-  Tutorials: undefined;
   Tracks: undefined;
-  Community: undefined;
 };
 
 export type StackRoutes = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PackDetail: { packId: string };
   Pads: { packId: string; presetId: string };
   /** Over the pad screen, on the preset that it has open. */
   Sequencer: { packId: string; presetId: string; scene: SceneIndex };
   Review: { takeId: string };
-  Level: { levelId: string };
-  Latency: undefined;
-  Lesson: { tutorialId: string };
-  TutorialVideo: { tutorialId: string };
-  SignIn: undefined;
-  /** Without an id, the player's own. */
-  Profile: { userId: string } | undefined;
   Store: undefined;
 };
 

@@ -1,3 +1,0 @@
-export function ArcadeScreen(): null {
-  return null;
-}

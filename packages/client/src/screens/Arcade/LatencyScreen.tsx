@@ -1,3 +1,0 @@
-export function LatencyScreen(): null {
-  return null;
-}

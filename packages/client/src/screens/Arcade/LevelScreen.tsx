@@ -1,3 +1,0 @@
-export function LevelScreen(): null {
-  return null;
-}

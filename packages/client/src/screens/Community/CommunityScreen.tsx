@@ -1,3 +1,0 @@
-export function CommunityScreen(): null {
-  return null;
-}

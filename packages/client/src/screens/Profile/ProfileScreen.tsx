@@ -1,3 +1,0 @@
-export function ProfileScreen(): null {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function LessonScreen(): null {
-  return null;
-}

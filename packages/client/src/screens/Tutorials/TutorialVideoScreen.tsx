@@ -1,3 +1,0 @@
-export function TutorialVideoScreen(): null {
-  return null;
-}

@@ -1,3 +1,0 @@
-export function TutorialsScreen(): null {
-  return null;
-}
