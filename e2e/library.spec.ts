@@ -207,3 +207,15 @@ test('a malformed pack, or one of an unknown genre, hides no other', async ({
   await page.reload();
   await expectCards(page, [good.id]);
 });
+
+test('Acceptance check 11: above the balance, Unlock is disabled and a Store link shows', async ({
+  page
+}) => {
+  await page.getByTestId('pack-card-concrete').click();
+  await expect(page.getByTestId('pack-unlock')).toHaveText(
+    'Unlock for 200 coins'
+  );
+  await expect(page.getByTestId('pack-unlock')).toBeDisabled();
+  await expect(page.getByRole('link', { name: /Store/ })).toBeVisible();
+  await expect(page.getByTestId('pack-download')).toBeHidden();
+});

@@ -7,6 +7,7 @@ import type { Pack } from 'shared';
 
 import { type Glyph, Icon, Row, Text } from '../../components';
 import { hasUpdate, useDownload, useInstalledPacks } from '../../data/packs';
+import { useWallet } from '../../data/wallet';
 import { type Palette, PALETTES, RADIUS, SPACE } from '../../theme';
 
 export interface Badge {
@@ -20,9 +21,10 @@ export interface Badge {
 
 export function useBadges(pack: Pack): Badge[] {
   const { t } = useTranslation();
+  const { unlockedPackIds } = useWallet();
   const installed = useInstalledPacks()?.get(pack.id);
   const percent = useDownload(pack.id)?.percent;
-  const access = packAccess(pack, Boolean(installed), []);
+  const access = packAccess(pack, Boolean(installed), unlockedPackIds);
 
   function standing(): Badge {
     if (percent !== undefined) {

@@ -3,6 +3,7 @@ import { type Browsed, browsePacks, indexPacks, shelvePacks } from 'logic';
 import { useMemo, useState } from 'react';
 
 import { useCatalogue, useInstalledPacks } from '../../data/packs';
+import { useWallet } from '../../data/wallet';
 import { useIsOnline } from '../../lib/connection';
 import { useChoices } from './filterState';
 
@@ -21,14 +22,15 @@ export interface Library extends Browsed {
 export function useLibrary(): Library {
   const { data, isError, isPending, refetch } = useCatalogue();
   const installed = useInstalledPacks();
+  const { wonPresetIds } = useWallet();
   const isOnline = useIsOnline();
   const choices = useChoices();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const shelf = useMemo(() => {
     const downloaded = [...(installed?.values() ?? [])].map(({ pack }) => pack);
-    return shelvePacks((isOnline && data) || [], downloaded, []);
-  }, [data, installed, isOnline]);
+    return shelvePacks((isOnline && data) || [], downloaded, wonPresetIds);
+  }, [data, installed, isOnline, wonPresetIds]);
   const index = useMemo(() => indexPacks(shelf), [shelf]);
   const browsed = useMemo(
     () => browsePacks(index, choices, choices.sort, installed ?? new Set()),

@@ -16,6 +16,7 @@ import {
   Text
 } from '../../components';
 import { formatSize, type InstalledPack, usePack } from '../../data/packs';
+import { useWallet } from '../../data/wallet';
 import type { ScreenProps } from '../../navigation/routes';
 import { RADIUS, READING_WIDTH, SPACE, useTheme } from '../../theme';
 import { Badges, useBadges } from '../Library/Badges';
@@ -24,6 +25,7 @@ import { usePreviewsEndOnLeaving } from '../Library/preview';
 import { PreviewButton } from '../Library/PreviewButton';
 import { DownloadButton } from './DownloadButton';
 import { PresetList } from './PresetList';
+import { UnlockButton } from './UnlockButton';
 import { Upkeep } from './Upkeep';
 import { usePresets } from './usePresets';
 
@@ -67,16 +69,10 @@ function NextStep({
   installed?: InstalledPack;
 }): ReactElement {
   const { t } = useTranslation();
+  const { unlockedPackIds } = useWallet();
   const { playableIds, open } = usePresets(installed?.pack ?? pack);
-  const access = packAccess(pack, Boolean(installed), []);
-  if (access === 'locked')
-    return (
-      <Button
-        testID='pack-unlock'
-        disabled
-        label={t('library.detail.unlock', { count: pack.priceCoins })}
-      />
-    );
+  const access = packAccess(pack, Boolean(installed), unlockedPackIds);
+  if (access === 'locked') return <UnlockButton pack={pack} />;
   if (access !== 'downloaded') return <DownloadButton pack={pack} />;
   const [presetId] = playableIds;
   return (

@@ -5,6 +5,7 @@ import type { Pack } from 'shared';
 
 import { sound } from '../../audio';
 import { notePresetUsed, useUsedPresetIds } from '../../data/packs';
+import { useWallet } from '../../data/wallet';
 
 export interface Presets {
   /** Those that open once the pack is downloaded. Open goes to the first. */
@@ -16,7 +17,11 @@ export interface Presets {
 export function usePresets(pack: Pack): Presets {
   const navigation = useNavigation();
   const usedIds = useUsedPresetIds();
-  const playableIds = playablePresetIds(pack, [], usedIds);
+  const playableIds = playablePresetIds(
+    pack,
+    useWallet().wonPresetIds,
+    usedIds
+  );
   return {
     playableIds,
     lastUsedId: playableIds.find((id) => usedIds.includes(id)),

@@ -1,0 +1,55 @@
+/** Unlock for coins. Above the balance it is disabled, with the way to the Store. */
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Pack } from 'shared';
+
+import { Button, Row, showToast, Text } from '../../components';
+import { unlockPack, useWallet } from '../../data/wallet';
+import { describeFailure } from '../../lib/describeFailure';
+
+export function UnlockButton({ pack }: { pack: Pack }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const missingCoins = pack.priceCoins - useWallet().coins;
+
+  function handleUnlock(): void {
+    try {
+      unlockPack(pack);
+    } catch (error) {
+      showToast(describeFailure(error));
+    }
+  }
+
+  return (
+    <View>
+      {missingCoins > 0 && (
+        <Row style={styles.shortfall}>
+          <Text variant='secondary' tone='muted'>
+            {t('library.detail.short', { count: missingCoins })}
+          </Text>
+          <Button
+            testID='pack-store-link'
+            role='link'
+            kind='link'
+            isCompact
+            label={t('library.detail.store')}
+            onPress={() => navigation.navigate('Store')}
+          />
+        </Row>
+      )}
+      <Button
+        testID='pack-unlock'
+        icon='lock'
+        label={t('library.detail.unlock', { count: pack.priceCoins })}
+        disabled={missingCoins > 0}
+        onPress={handleUnlock}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortfall: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 0 }
+});
