@@ -42,7 +42,7 @@ const GenreChip = memo(function GenreChip({
   }, [genre, isSelected]);
   return (
     <Chip
-      {...{ ref: chip }}
+      ref={chip}
       testID={`genre-${genre}`}
       label={label}
       aria-label={

@@ -11,7 +11,6 @@ import {
   Row,
   useSize
 } from '../../components';
-import { scanPacks } from '../../data/packs';
 import { useIsOnline } from '../../lib/connection';
 import { SPACE } from '../../theme';
 import { FilterBar } from './FilterBar';
@@ -19,8 +18,6 @@ import { screenLayout, SIDEBAR_WIDTH } from './layout';
 import { PackGrid } from './PackGrid';
 import { stopPreview, usePreview, usePreviewsEndOnLeaving } from './preview';
 import { type Library, useLibrary } from './useLibrary';
-
-void scanPacks();
 
 function Notice({ library }: { library: Library }): ReactElement | null {
   const { t } = useTranslation();
