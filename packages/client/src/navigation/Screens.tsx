@@ -20,6 +20,7 @@ import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SequencerScreen } from '../screens/Sequencer/SequencerScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { PALETTES, useTheme } from '../theme';
+import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
 import { Stage } from './Stage';
 import { Tabs } from './Tabs';
@@ -60,6 +61,7 @@ export function Screens(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={useNavigationTheme()}
       onStateChange={handleStateChange}
       documentTitle={{ enabled: false }}>
