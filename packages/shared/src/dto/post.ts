@@ -5,12 +5,11 @@ import { handleSchema, serverIdSchema } from './account';
 import { contentIdSchema } from './id';
 import { mediaUrlSchema } from './pack';
 import { displayNameSchema } from './preset';
+import { recordingNameSchema } from './recording';
 
 export const MAX_POST_SECONDS = 600;
 export const MAX_UPLOAD_AUDIO_BYTES = 120_000_000;
 export const MAX_UPLOAD_VIDEO_BYTES = 400_000_000;
-
-const recordingNameSchema = z.string().trim().min(1).max(40);
 
 export const postSchema = z.object({
   id: serverIdSchema,
