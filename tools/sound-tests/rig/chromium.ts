@@ -5,9 +5,10 @@ import { chromium, type Browser } from '@playwright/test';
 
 const SYSTEM_CHROMIUM = '/usr/bin/chromium';
 
+export const executablePath = fs.existsSync(SYSTEM_CHROMIUM)
+  ? SYSTEM_CHROMIUM
+  : undefined;
+
 export function launchChromium(args: string[] = []): Promise<Browser> {
-  const executablePath = fs.existsSync(SYSTEM_CHROMIUM)
-    ? SYSTEM_CHROMIUM
-    : undefined;
   return chromium.launch({ executablePath, args });
 }
