@@ -219,3 +219,19 @@ test('Acceptance check 11: above the balance, Unlock is disabled and a Store lin
   await expect(page.getByRole('link', { name: /Store/ })).toBeVisible();
   await expect(page.getByTestId('pack-download')).toBeHidden();
 });
+
+test('coins from the Store unlock a pack once, and for good', async ({
+  page
+}) => {
+  await page.getByTestId('pack-card-concrete').click();
+  await page.getByTestId('pack-store-link').click();
+  await page.getByTestId('buy-coins-300').click();
+  await expect(page.getByTestId('store-balance')).toHaveText('300');
+  await goBack(page);
+  await page.getByTestId('pack-unlock').click();
+  await expect(page.getByTestId('pack-download')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByTestId('open-store')).toHaveText('100');
+  await download(page, 'concrete');
+});

@@ -128,9 +128,10 @@ test('with only the metronome on, every sample of the take is 0', async ({
   await fingers.tap('metronome');
   await startTake(page, fingers);
   expect(onsets(await ears.heard(2)).length).toBeGreaterThanOrEqual(4);
+  await recordedFor(page, 10);
   await stopTake(page, fingers);
   const { left } = await sharedWav(page);
-  expect(left.length).toBeGreaterThanOrEqual(2 * SECOND);
+  expect(left.length).toBeGreaterThanOrEqual(10 * SECOND);
   expect(peak(left)).toBe(0);
 });
 
