@@ -13,6 +13,8 @@ import { buildSync } from 'esbuild';
 const CACHE = path.resolve(__dirname, '../../.cache/phone-dsp');
 const NATIVE = path.join(__dirname, 'native');
 const REACT_NATIVE_STUB = path.join(__dirname, 'reactNative.js');
+/** The library uses worklets wherever it can load them, and this build has none. */
+const ABSENT_MODULE = '#not-in-this-build';
 const CLASSES = `
   export { default as AudioContext } from './src/core/AudioContext';
   export { default as OfflineAudioContext } from './src/core/OfflineAudioContext';
@@ -28,8 +30,13 @@ function inputsHash(): string {
     .map((name) => path.join(NATIVE, name))
     .filter((file) => fs.statSync(file).isFile());
   const manifests = ['react-native-audio-api', 'react-native'].map(manifestOf);
-  const hash = createHash('sha256').update(os.platform() + os.arch() + CLASSES);
-  for (const file of [...sources, ...manifests, REACT_NATIVE_STUB]) {
+  const hash = createHash('sha256').update(os.platform() + os.arch());
+  for (const file of [
+    ...sources,
+    ...manifests,
+    REACT_NATIVE_STUB,
+    __filename
+  ]) {
     hash.update(fs.readFileSync(file));
   }
   return hash.digest('hex').slice(0, 16);
@@ -68,8 +75,11 @@ function buildInto(folder: string): void {
     outfile: path.join(folder, 'classes.js'),
     bundle: true,
     platform: 'node',
-    alias: { 'react-native': REACT_NATIVE_STUB },
-    external: ['react-native-worklets'],
+    alias: {
+      'react-native': REACT_NATIVE_STUB,
+      'react-native-worklets': ABSENT_MODULE
+    },
+    external: [ABSENT_MODULE],
     define: { __DEV__: 'false' },
     logLevel: 'error'
   });
