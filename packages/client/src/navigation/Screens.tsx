@@ -2,8 +2,7 @@
 import {
   DarkTheme,
   DefaultTheme,
-  NavigationContainer,
-  type NavigationState
+  NavigationContainer
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -13,12 +12,17 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { deferEdgeGestures } from '../lib/edgeGestures';
+import { LatencyScreen } from '../screens/Latency/LatencyScreen';
+import { LessonScreen } from '../screens/Lesson/LessonScreen';
+import { LevelScreen } from '../screens/Level/LevelScreen';
 import { PackDetailScreen } from '../screens/PackDetail/PackDetailScreen';
 import { PadsScreen } from '../screens/Pads/PadsScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SequencerScreen } from '../screens/Sequencer/SequencerScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
+import { TutorialVideoScreen } from '../screens/Tutorials/TutorialVideoScreen';
 import { PALETTES, useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
@@ -36,11 +40,6 @@ const STAGE_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: PALETTES.dark.screen }
 };
 
-function handleStateChange(state?: NavigationState): void {
-  const shown = state?.routes[state.index]?.name;
-  deferEdgeGestures(shown === 'Pads' || shown === 'Sequencer');
-}
-
 function useNavigationTheme(): ReactNavigation.Theme {
   const { colors, scheme } = useTheme();
   return useMemo(() => {
@@ -55,7 +54,9 @@ export function Screens(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
-  const titled = (name: 'Review' | 'Store'): NativeStackNavigationOptions => ({
+  const titled = (
+    name: 'Review' | 'SignIn' | 'Profile' | 'Store'
+  ): NativeStackNavigationOptions => ({
     title: t(`common.screens.${name}`)
   });
 
@@ -63,7 +64,6 @@ export function Screens(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={useNavigationTheme()}
-      onStateChange={handleStateChange}
       documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{
@@ -89,11 +89,25 @@ export function Screens(): ReactElement {
           component={StoreScreen}
           options={titled('Store')}
         />
+        <Stack.Screen name='TutorialVideo' component={TutorialVideoScreen} />
+        <Stack.Screen
+          name='SignIn'
+          component={SignInScreen}
+          options={titled('SignIn')}
+        />
+        <Stack.Screen
+          name='Profile'
+          component={ProfileScreen}
+          options={titled('Profile')}
+        />
         <Stack.Group
           screenOptions={STAGE_OPTIONS}
           screenLayout={({ children }) => <Stage>{children}</Stage>}>
           <Stack.Screen name='Pads' component={PadsScreen} />
           <Stack.Screen name='Sequencer' component={SequencerScreen} />
+          <Stack.Screen name='Level' component={LevelScreen} />
+          <Stack.Screen name='Lesson' component={LessonScreen} />
+          <Stack.Screen name='Latency' component={LatencyScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

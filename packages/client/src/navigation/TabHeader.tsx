@@ -1,11 +1,11 @@
-/** The head of every tab: its title, and the coin balance that leads to the Store. */
+/** The head of every tab: its title, and the ways to the Store and to the profile. */
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Fill, Icon, Row, Tappable, Text } from '../components';
+import { Fill, Icon, IconButton, Row, Tappable, Text } from '../components';
 import { useWallet } from '../data/wallet';
 import { RADIUS, SPACE, useTheme } from '../theme';
 
@@ -39,6 +39,12 @@ export function TabHeader({ title }: { title: string }): ReactElement {
           {coins}
         </Text>
       </Tappable>
+      <IconButton
+        testID='open-profile'
+        icon='person'
+        label={t('common.screens.Profile')}
+        onPress={() => navigation.navigate('Profile')}
+      />
     </Row>
   );
 }
@@ -46,7 +52,8 @@ export function TabHeader({ title }: { title: string }): ReactElement {
 const styles = StyleSheet.create({
   header: {
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.lg,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
     paddingBottom: SPACE.xs
   },
   balance: {

@@ -1,12 +1,15 @@
-/** The places that a player browses from. */
+/** The five places that a player browses from. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Glyph, Icon } from '../components';
+import { ArcadeScreen } from '../screens/Arcade/ArcadeScreen';
+import { CommunityScreen } from '../screens/Community/CommunityScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { TracksScreen } from '../screens/Tracks/TracksScreen';
+import { TutorialsScreen } from '../screens/Tutorials/TutorialsScreen';
 import { useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 import { TabHeader } from './TabHeader';
@@ -15,7 +18,10 @@ const BAR_HEIGHT = 56;
 
 const ICONS: Record<keyof TabRoutes, Glyph> = {
   Library: 'library',
-  Tracks: 'tracks'
+  Arcade: 'arcade',
+  Tutorials: 'tutorials',
+  Tracks: 'tracks',
+  Community: 'community'
 };
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -41,7 +47,10 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: BAR_HEIGHT + bottom }
       })}>
       <Tab.Screen name='Library' component={LibraryScreen} />
+      <Tab.Screen name='Arcade' component={ArcadeScreen} />
+      <Tab.Screen name='Tutorials' component={TutorialsScreen} />
       <Tab.Screen name='Tracks' component={TracksScreen} />
+      <Tab.Screen name='Community' component={CommunityScreen} />
     </Tab.Navigator>
   );
 }

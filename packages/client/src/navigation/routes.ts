@@ -5,7 +5,10 @@ import type { SceneIndex } from 'shared';
 
 export type TabRoutes = {
   Library: undefined;
+  Arcade: undefined;
+  Tutorials: undefined;
   Tracks: undefined;
+  Community: undefined;
 };
 
 export type StackRoutes = {
@@ -15,6 +18,13 @@ export type StackRoutes = {
   /** Over the pad screen, on the preset that it has open. */
   Sequencer: { packId: string; presetId: string; scene: SceneIndex };
   Review: { takeId: string };
+  Level: { levelId: string };
+  Latency: undefined;
+  Lesson: { tutorialId: string };
+  TutorialVideo: { tutorialId: string };
+  SignIn: undefined;
+  /** Without an id, the player's own. */
+  Profile: { userId: string } | undefined;
   Store: undefined;
 };
 

@@ -1,0 +1,3 @@
+export function ArcadeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LatencyScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LevelScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TutorialVideoScreen(): null {
+  return null;
+}
