@@ -1,4 +1,5 @@
 /** Everything that runs for the life of the app, started once before the first screen. */
+import { attachToken } from '../auth';
 import { scanPacks } from '../data/packs';
 import { recoverTakes } from '../data/takes';
 import { watchConnection } from '../lib/connection';
@@ -6,6 +7,8 @@ import { reportError } from '../lib/crashReports';
 import { refreshQueriesWithApp } from '../lib/queries';
 
 const SERVICES: (() => unknown)[] = [
+  // First, so that no request goes without it.
+  attachToken,
   watchConnection,
   refreshQueriesWithApp,
   scanPacks,
