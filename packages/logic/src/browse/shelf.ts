@@ -1,7 +1,8 @@
 /** Which packs a player is shown, and what they may do with each. */
-import type { Pack } from 'shared';
+import type { Pack, Wallet } from 'shared';
 
-const NEW_FOR_MS = 7 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const NEW_FOR_MS = 7 * DAY_MS;
 
 export function isNewPack(pack: Pack, nowMs: number): boolean {
   return nowMs - Date.parse(pack.releasedAt) < NEW_FOR_MS;
@@ -26,11 +27,13 @@ export function shelvePacks(
   return [...shown, ...unshown.values()];
 }
 
+export type PricedPack = Pick<Pack, 'id' | 'priceCoins' | 'sourceType'>;
+
 export type PackAccess = 'downloaded' | 'won' | 'free' | 'unlocked' | 'locked';
 
 /** A download stays playable whatever the wallet says, as after signing out. */
 export function packAccess(
-  pack: Pack,
+  pack: PricedPack,
   isDownloaded: boolean,
   unlockedPackIds: readonly string[]
 ): PackAccess {
@@ -38,6 +41,21 @@ export function packAccess(
   if (pack.sourceType === 'arcade') return 'won';
   if (pack.priceCoins === 0) return 'free';
   return unlockedPackIds.includes(pack.id) ? 'unlocked' : 'locked';
+}
+
+/** The pack that the ad shows: one that the player has yet to get, and another each day. */
+export function promotedPack(
+  listed: readonly Pack[],
+  downloaded: Pick<ReadonlySet<string>, 'has'>,
+  { adFree, unlockedPackIds }: Pick<Wallet, 'adFree' | 'unlockedPackIds'>,
+  nowMs: number
+): Pack | undefined {
+  if (adFree) return undefined;
+  const locked = listed.filter(
+    (pack) =>
+      packAccess(pack, downloaded.has(pack.id), unlockedPackIds) === 'locked'
+  );
+  return locked[Math.floor(nowMs / DAY_MS) % locked.length];
 }
 
 /**

@@ -1,20 +1,15 @@
 /** The entries that earning, buying and unlocking add. Adding one twice changes nothing. */
-import type { Pack, Wallet, WalletEntry } from 'shared';
+import type { Wallet, WalletEntry } from 'shared';
 
+import { packAccess, type PricedPack } from '../browse/shelf';
 import { AD_FREE_ID } from './ledger';
-
-type Priced = Pick<Pack, 'id' | 'priceCoins'>;
-
-export function isPackUnlocked(wallet: Wallet, pack: Priced): boolean {
-  return pack.priceCoins === 0 || wallet.unlockedPackIds.includes(pack.id);
-}
 
 /** None when the pack is already the player's; null when the balance falls short. */
 export function unlockEntries(
   wallet: Wallet,
-  pack: Priced
+  pack: PricedPack
 ): WalletEntry[] | null {
-  if (isPackUnlocked(wallet, pack)) return [];
+  if (packAccess(pack, false, wallet.unlockedPackIds) !== 'locked') return [];
   if (wallet.coins < pack.priceCoins) return null;
   return [{ id: `unlock:${pack.id}`, coins: -pack.priceCoins }];
 }

@@ -2,13 +2,8 @@
  * The wallet on this device. Its entries are one stored value, so a change is
  * whole or absent after a crash.
  */
-import { addsToEntries, unlockEntries, walletOf } from 'logic';
-import {
-  type Pack,
-  type Wallet,
-  walletEntriesSchema,
-  type WalletEntry
-} from 'shared';
+import { addsToEntries, type PricedPack, unlockEntries, walletOf } from 'logic';
+import { type Wallet, walletEntriesSchema, type WalletEntry } from 'shared';
 import { create } from 'zustand';
 
 import { storedValue } from '../keyValue';
@@ -37,7 +32,7 @@ export function addToWallet(entries: WalletEntry[]): void {
 }
 
 /** False when the balance falls short. A second call costs nothing. */
-export function unlockPack(pack: Pick<Pack, 'id' | 'priceCoins'>): boolean {
+export function unlockPack(pack: PricedPack): boolean {
   const entries = unlockEntries(currentWallet(), pack);
   if (entries) addToWallet(entries);
   return entries !== null;

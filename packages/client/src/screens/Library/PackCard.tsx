@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Pack } from 'shared';
 
 import { Card, Fill, Text } from '../../components';
+import { Cover } from '../../components/Cover';
 import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
 import { Badges, useBadges } from './Badges';
-import { Cover } from './Cover';
 import type { GridLayout } from './layout';
 import { PreviewButton } from './PreviewButton';
 

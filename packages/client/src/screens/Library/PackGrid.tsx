@@ -10,6 +10,7 @@ import { PixelRatio, StyleSheet, View, VirtualizedList } from 'react-native';
 import type { Pack } from 'shared';
 
 import { useSize } from '../../components';
+import { AdSlot, usePromotedPack } from '../../components/AdSlot';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { SPACE } from '../../theme';
 import { useChoices } from './filterState';
@@ -36,7 +37,8 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
     [width, fontScale]
   );
   const { columns } = layout;
-  const hasAd = !isFiltering(choices);
+  const promoted = usePromotedPack();
+  const hasAd = promoted !== undefined && !isFiltering(choices);
   const adHeight = hasAd ? (adSize?.height ?? 0) : 0;
   const rowHeight = layout.cardHeight + CARD_GAP;
 
@@ -67,7 +69,11 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
               <PackCard key={column} pack={pack} layout={layout} />
             ))}
           </View>
-          {hasAd && index === AD_ROW && <View onLayout={handleAdLayout}></View>}
+          {hasAd && index === AD_ROW && (
+            <View onLayout={handleAdLayout} style={styles.ad}>
+              <AdSlot pack={promoted} />
+            </View>
+          )}
         </>
       )}
       initialNumToRender={3}
@@ -90,5 +96,5 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg },
   row: { flexDirection: 'row', gap: CARD_GAP },
-  ad: { marginBottom: CARD_GAP }
+  ad: { paddingBottom: CARD_GAP }
 });

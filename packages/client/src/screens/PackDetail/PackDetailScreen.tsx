@@ -15,12 +15,12 @@ import {
   Page,
   Text
 } from '../../components';
+import { Cover } from '../../components/Cover';
 import { formatSize, type InstalledPack, usePack } from '../../data/packs';
 import { useWallet } from '../../data/wallet';
 import type { ScreenProps } from '../../navigation/routes';
 import { RADIUS, READING_WIDTH, SPACE, useTheme } from '../../theme';
 import { Badges, useBadges } from '../Library/Badges';
-import { Cover } from '../Library/Cover';
 import { usePreviewsEndOnLeaving } from '../Library/preview';
 import { PreviewButton } from '../Library/PreviewButton';
 import { DownloadButton } from './DownloadButton';

@@ -1,5 +1,11 @@
 import { listing } from '../../../../../tools/fixturePacks';
-import { isNewPack, packAccess, playablePresetIds, shelvePacks } from '..';
+import {
+  isNewPack,
+  packAccess,
+  playablePresetIds,
+  promotedPack,
+  shelvePacks
+} from '..';
 
 const free = listing('Free', { presetIds: ['one', 'two', 'three'] });
 const paid = listing('Paid', { priceCoins: 100 });
@@ -30,6 +36,26 @@ test('a pack with a price is locked until it is unlocked or downloaded', () => {
   expect(packAccess(paid, true, [])).toBe('downloaded');
   expect(packAccess(free, false, [])).toBe('free');
   expect(packAccess(prize, false, [])).toBe('won');
+});
+
+test('the ad takes the locked packs in turn, a day each, until ads are removed', () => {
+  const other = listing('Other', { priceCoins: 200 });
+  const promoted = (day, wallet = {}, downloaded = []) =>
+    promotedPack(
+      [free, paid, prize, other],
+      new Set(downloaded),
+      { adFree: false, unlockedPackIds: [], ...wallet },
+      day * 86_400_000
+    );
+  expect([0, 0.9, 1, 2].map((day) => promoted(day))).toEqual([
+    paid,
+    paid,
+    other,
+    paid
+  ]);
+  expect(promoted(0, { unlockedPackIds: ['paid'] })).toBe(other);
+  expect(promoted(0, { unlockedPackIds: ['paid'] }, ['other'])).toBeUndefined();
+  expect(promoted(0, { adFree: true })).toBeUndefined();
 });
 
 test('the preset last used comes first', () => {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import type { Pack } from 'shared';
 
-import { useInstalledPacks } from '../../data/packs';
-import { mediaUrl } from '../../lib/api';
-import { useIsOnline } from '../../lib/connection';
-import { useTheme } from '../../theme';
+import { useInstalledPacks } from '../data/packs';
+import { mediaUrl } from '../lib/api';
+import { useIsOnline } from '../lib/connection';
+import { useTheme } from '../theme';
 
 export interface CoverProps extends ViewProps {
   pack: Pack;
