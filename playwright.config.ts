@@ -1,7 +1,7 @@
 // The browser tests: the built preview in Chromium, as a phone with real touches.
 import { defineConfig } from '@playwright/test';
 
-import { executablePath } from './tools/sound-tests/rig/chromium';
+import { executablePath, PHONE } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -9,10 +9,5 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   workers: '50%',
   reporter: 'list',
-  use: {
-    launchOptions: { executablePath },
-    hasTouch: true,
-    isMobile: true,
-    viewport: { width: 390, height: 844 }
-  }
+  use: { launchOptions: { executablePath }, ...PHONE }
 });

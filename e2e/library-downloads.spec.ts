@@ -9,7 +9,7 @@ import {
   openLibrary,
   storedPaths,
   test as base
-} from './library/test';
+} from './support';
 
 const test = base.extend({
   /** Sends archives through a server that stops halfway, until told to finish or drop. */

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 
-import { test } from './library/test';
+import { test } from './support';
 
 const [{ text: twin }] = buildSync({
   entryPoints: [

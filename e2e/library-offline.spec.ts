@@ -1,14 +1,7 @@
 import { expect } from '@playwright/test';
 
-import {
-  download,
-  expectCards,
-  goBack,
-  LISTED,
-  openLibrary,
-  pull,
-  test
-} from './library/test';
+import { expectCards, pull } from './library/steps';
+import { download, goBack, LISTED, openLibrary, test } from './support';
 
 test.beforeEach(async ({ page, catalogue }) => {
   await openLibrary(page, catalogue.url);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { goBack, openLibrary, test } from './library/test';
+import { goBack, openLibrary, test } from './support';
 
 /** Runs in the page: `heardHz()` tells which of the fixtures' pitches are coming out. */
 function listenToOutput() {

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { launchChromium } from '../tools/sound-tests/rig/chromium';
-import { storedPaths } from './library/test';
+import { launchChromium, storedPaths } from './support';
 import { test as base } from './pads/test';
 import { slotsIn } from './pads/tonePack';
 import {

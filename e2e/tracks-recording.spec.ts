@@ -6,7 +6,7 @@ import {
   peak,
   SECOND
 } from '../tools/sound-tests/rig/signals';
-import { goBack, storedPaths } from './library/test';
+import { goBack, storedPaths } from './support';
 import { test } from './pads/test';
 import { levelOf, slotsIn } from './pads/tonePack';
 import {

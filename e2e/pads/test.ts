@@ -2,8 +2,7 @@
 import path from 'node:path';
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { startCatalogue } from '../library/catalogue';
-import { download, openLibrary } from '../library/test';
+import { download, openLibrary, startCatalogue } from '../support';
 import { Ears } from './Ears';
 import { Fingers } from './Fingers';
 import { tonePack } from './tonePack';

@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
 
-import { launchChromium } from './chromium';
+import { launchChromium } from '../../../e2e/support/chromium';
 import type { Heard, Script, Setup } from './rehearse';
 
 export type EngineName = 'phone' | 'chromium';

@@ -5,6 +5,7 @@ import {
   openMemoryStore,
   publishPack,
   readSettings,
+  type ServerOptions,
   withdrawPack
 } from 'backend';
 
@@ -12,7 +13,15 @@ import type { FixturePack } from '../../tools/fixturePacks';
 
 const previewDir = path.join(__dirname, '../../dist/preview');
 
-export async function startCatalogue(packs: Pick<FixturePack, 'bundle'>[]) {
+interface BackendOptions extends Pick<ServerOptions, 'showCode'> {
+  /** The operator's settings, as environment variables. */
+  env?: Record<string, string>;
+}
+
+export async function startCatalogue(
+  packs: Pick<FixturePack, 'bundle'>[],
+  { env = {}, ...options }: BackendOptions = {}
+) {
   const store = await openMemoryStore();
   const publish = ({ bundle }) => publishPack(store, bundle);
   for (const pack of packs) await publish(pack);
@@ -23,8 +32,9 @@ export async function startCatalogue(packs: Pick<FixturePack, 'bundle'>[]) {
   async function start(port = 0) {
     server = await buildServer({
       store,
-      settings: readSettings({}),
-      previewDir
+      settings: readSettings(env),
+      previewDir,
+      ...options
     });
     server.server.on('request', (request, response) => {
       if (!request.url.startsWith('/packs')) return;
@@ -36,6 +46,7 @@ export async function startCatalogue(packs: Pick<FixturePack, 'bundle'>[]) {
   const url: string = await start();
   return {
     url,
+    store,
     listStatuses,
     publish,
     withdraw: (id: string) => withdrawPack(store, id),

@@ -1,0 +1,37 @@
+/** The steps that tests and benchmarks of every feature share. */
+import { expect, type Page } from '@playwright/test';
+
+/** The one way into the app. Ends on Library. */
+export async function openLibrary(page: Page, url: string) {
+  await page.goto(url);
+  await expect(page.getByTestId('library-search')).toBeVisible();
+}
+
+export const goBack = (page: Page) =>
+  page
+    .getByLabel(/\bback$/i)
+    .filter({ visible: true })
+    .click();
+
+/** Ends on Pack detail. */
+export async function download(page: Page, id: string) {
+  await page.getByTestId(`pack-card-${id}`).click();
+  await page.getByTestId('pack-download').click();
+  await expect(page.getByTestId('pack-open')).toBeVisible();
+}
+
+/** The paths in the browser's file store. */
+export function storedPaths(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    const settled = (request) =>
+      new Promise(
+        (resolve) => (request.onsuccess = () => resolve(request.result))
+      );
+    const db = await settled(indexedDB.open('files'));
+    const keys = await settled(
+      db.transaction('parts').objectStore('parts').getAllKeys()
+    );
+    db.close();
+    return keys.map(([path]) => path);
+  });
+}
