@@ -14,6 +14,7 @@ import { staticRoutes } from './http/staticRoutes';
 import { postRoutes } from './posts/routes';
 import type { Settings } from './settings';
 import type { Store } from './store/store';
+import { walletRoutes } from './wallet/routes';
 
 const SILENT_CONNECTION_MS = 2 * 60_000;
 /** To receive one request: the longest upload on a slow line. */
@@ -48,6 +49,7 @@ async function personalRoutes(
   ownRoutes(app, options);
   profileRoutes(app, options);
   postRoutes(app, options);
+  walletRoutes(app, options);
 }
 
 /** The caller listens, and closes the server before the store. */

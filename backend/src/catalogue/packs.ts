@@ -101,6 +101,17 @@ export function withdrawPack(store: Store, id: string): Promise<boolean> {
   });
 }
 
+/** The pack with this id, if players are shown it at `now`. */
+export async function releasedPack(
+  db: Db,
+  id: string,
+  now: number
+): Promise<Pack | undefined> {
+  const row = await packRow(db, id);
+  if (!row || row.is_withdrawn || row.released_at > now) return undefined;
+  return readListing(packSchema, row.listing);
+}
+
 /** Every pack ever published, newest first. */
 export async function listPacks(store: Store): Promise<PackEntry[]> {
   const rows = await store.db

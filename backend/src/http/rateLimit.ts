@@ -9,7 +9,8 @@ const LIMITS = {
   codesToAddress: { uses: 5, windowMs: 15 * MINUTE_MS },
   dailyCodesToAddress: { uses: 20, windowMs: 24 * 60 * MINUTE_MS },
   signInsFromCaller: { uses: 100, windowMs: 60 * MINUTE_MS },
-  uploadsByUser: { uses: 60, windowMs: 60 * MINUTE_MS }
+  uploadsByUser: { uses: 60, windowMs: 60 * MINUTE_MS },
+  walletChangesByUser: { uses: 600, windowMs: 60 * MINUTE_MS }
 };
 
 /** Counts one use of `limit` by `subject`, and refuses once there are too many. */

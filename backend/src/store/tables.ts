@@ -86,6 +86,13 @@ export interface Tables {
   likes: { user_id: string; post_id: string };
   blocks: { user_id: string; blocked_id: string };
   reports: { user_id: string; post_id: string; reason: ReportReason };
+
+  /** A user has no row until the first entry. */
+  wallets: {
+    user_id: string;
+    /** `WalletEntry[]` as JSON. */
+    entries: string;
+  };
 }
 
 /** The database, or a transaction on it. */

@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   own_post: 403,
   not_found: 404,
   handle_taken: 409,
+  price_changed: 409,
   too_large: 413,
   invalid_audio: 422,
   invalid_video: 422,

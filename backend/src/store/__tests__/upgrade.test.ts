@@ -19,5 +19,10 @@ onOneDatabase(({ start, place }) => {
     expect((await fan.get('/feed')).body.posts).toMatchObject([
       { authorHandle: 'author', likeCount: 1, likedByMe: true }
     ]);
+    expect((await fan.get('/wallet')).body.entries).toEqual([]);
+    await fan.post('/wallet/merge', {
+      entries: [{ id: 'purchase:a', coins: 100 }]
+    });
+    expect((await fan.get('/wallet')).body.coins).toBe(100);
   });
 });

@@ -7,6 +7,7 @@ import { type Migration, Migrator, sql } from 'kysely';
 import type { Db } from '../tables';
 import * as catalogue from './0001-catalogue';
 import * as community from './0002-community';
+import * as wallets from './0003-wallets';
 
 const inOrder = (statements: string[]): Migration => ({
   async up(db) {
@@ -16,7 +17,8 @@ const inOrder = (statements: string[]): Migration => ({
 
 const MIGRATIONS = {
   '0001-catalogue': inOrder(catalogue.statements),
-  '0002-community': inOrder(community.statements)
+  '0002-community': inOrder(community.statements),
+  '0003-wallets': inOrder(wallets.statements)
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,2 +1,2 @@
 export * from './dealings';
-export { addsToEntries, mergeEntries, walletOf } from './ledger';
+export { mergeEntries, missingEntries, walletOf } from './ledger';

@@ -29,13 +29,15 @@ export function mergeEntries(
     .sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
-/** Whether merging `entries` into `into` would change it. */
-export function addsToEntries(
+/** Those of `entries` that would change `into` by merging. */
+export function missingEntries(
   into: readonly WalletEntry[],
   entries: readonly WalletEntry[]
-): boolean {
+): WalletEntry[] {
   const known = new Map(into.map(({ id, coins }) => [id, coins]));
-  return entries.some(({ id, coins }) => coins > (known.get(id) ?? -Infinity));
+  return entries.filter(
+    ({ id, coins }) => coins > (known.get(id) ?? -Infinity)
+  );
 }
 
 export function walletOf(unmerged: readonly WalletEntry[]): Wallet {

@@ -4,6 +4,8 @@
  */
 import { z } from 'zod';
 
+import { contentIdSchema } from './id';
+
 export const MAX_WALLET_ENTRIES = 20_000;
 
 export const walletEntrySchema = z.object({
@@ -32,3 +34,13 @@ export const walletSchema = z.object({
   entries: walletEntriesSchema
 });
 export type Wallet = z.infer<typeof walletSchema>;
+
+export const walletMergeSchema = z.object({ entries: walletEntriesSchema });
+export type WalletMerge = z.infer<typeof walletMergeSchema>;
+
+export const walletUnlockSchema = z.object({
+  packId: contentIdSchema,
+  /** The price that the player was shown. A higher one is refused, not charged. */
+  maxCoins: z.int().nonnegative().optional()
+});
+export type WalletUnlock = z.infer<typeof walletUnlockSchema>;

@@ -2,7 +2,12 @@
  * The wallet on this device. Its entries are one stored value, so a change is
  * whole or absent after a crash.
  */
-import { addsToEntries, type PricedPack, unlockEntries, walletOf } from 'logic';
+import {
+  missingEntries,
+  type PricedPack,
+  unlockEntries,
+  walletOf
+} from 'logic';
 import { type Wallet, walletEntriesSchema, type WalletEntry } from 'shared';
 import { create } from 'zustand';
 
@@ -25,7 +30,7 @@ export function useWallet(): Wallet {
 /** Throws, changing nothing, when the disk refuses. */
 export function addToWallet(entries: WalletEntry[]): void {
   const known = currentWallet().entries;
-  if (!addsToEntries(known, entries)) return;
+  if (missingEntries(known, entries).length === 0) return;
   const next = walletOf([...known, ...entries]);
   stored.write(next.entries);
   useStoredWallet.setState(next, true);

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import {
   AD_FREE_ENTRY,
-  addsToEntries,
   coinPurchaseEntry,
   mergeEntries,
+  missingEntries,
   starEntries,
   unlockEntries,
   walletOf
@@ -105,7 +105,7 @@ describe('two devices and their account', () => {
       fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
         const { devices, account, made } = play(steps);
         expect(devices).toEqual([account, account]);
-        expect(addsToEntries(account.entries, made)).toBe(false);
+        expect(missingEntries(account.entries, made)).toEqual([]);
         expect(account.coins).toBeGreaterThanOrEqual(0);
       })
     );
