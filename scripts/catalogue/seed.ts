@@ -4,7 +4,13 @@
  */
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { listPacks, publishPack, publishTutorial, type Store } from 'backend';
+import {
+  listPacks,
+  listTutorials,
+  publishPack,
+  publishTutorial,
+  type Store
+} from 'backend';
 import pLimit from 'p-limit';
 import { STARTER_PACK_ID } from 'shared';
 import { readTutorialFolder, type Recipe, RECIPES } from 'studio';
@@ -59,10 +65,13 @@ export async function seedStarter(
 
 export async function seedTutorials(store: Store): Promise<void> {
   const root = path.join(STUDIO_DIR, 'tutorials');
-  const entries = await readdir(root, { withFileTypes: true }).catch(() => []);
+  const entries = await readdir(root, { withFileTypes: true });
   const folders = entries.filter((entry) => entry.isDirectory());
+  const held = await listTutorials(store);
   for (const name of folders.map((entry) => entry.name).sort()) {
     const tutorial = await readTutorialFolder(path.join(root, name));
+    // Publishing stores the video first, even where it then changes nothing.
+    if (held.some((old) => old.tutorial.id === tutorial.listing.id)) continue;
     await publishTutorial(store, tutorial, { onlyIfNew: true });
   }
 }
