@@ -1,6 +1,7 @@
 /** Everything that runs for the life of the app, started once before the first screen. */
 import { attachToken } from '../auth';
 import { scanPacks } from '../data/packs';
+import { watchViewer } from '../data/posts';
 import { recoverTakes } from '../data/takes';
 import { watchConnection } from '../lib/connection';
 import { reportError } from '../lib/crashReports';
@@ -11,6 +12,7 @@ const SERVICES: (() => unknown)[] = [
   attachToken,
   watchConnection,
   refreshQueriesWithApp,
+  watchViewer,
   scanPacks,
   recoverTakes
 ];
