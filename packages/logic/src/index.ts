@@ -1,3 +1,4 @@
+export * from './arcade';
 export * from './beat';
 export * from './browse';
 export * from './engine';

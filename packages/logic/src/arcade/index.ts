@@ -1,0 +1,3 @@
+export * from './chart';
+export * from './judging';
+export * from './targets';
