@@ -5,7 +5,6 @@ import {
   openMemoryStore,
   publishPack,
   readSettings,
-  type ServerOptions,
   withdrawPack
 } from 'backend';
 
@@ -13,28 +12,29 @@ import type { FixturePack } from '../../tools/fixturePacks';
 
 const previewDir = path.join(__dirname, '../../dist/preview');
 
-interface BackendOptions extends Pick<ServerOptions, 'showCode'> {
+interface BackendOptions {
   /** The operator's settings, as environment variables. */
   env?: Record<string, string>;
 }
 
 export async function startCatalogue(
   packs: Pick<FixturePack, 'bundle'>[],
-  { env = {}, ...options }: BackendOptions = {}
+  { env }: BackendOptions = {}
 ) {
   const store = await openMemoryStore();
   const publish = ({ bundle }) => publishPack(store, bundle);
   for (const pack of packs) await publish(pack);
   /** The status of each answer to `GET /packs`. */
   const listStatuses: number[] = [];
+  const codes = new Map<string, string>();
   let server;
 
-  async function start(port = 0) {
+  async function start(port = 0, settings = env ?? {}) {
     server = await buildServer({
       store,
-      settings: readSettings(env),
+      settings: readSettings(settings),
       previewDir,
-      ...options
+      showCode: (email, code) => codes.set(email, code)
     });
     server.server.on('request', (request, response) => {
       if (!request.url.startsWith('/packs')) return;
@@ -51,7 +51,9 @@ export async function startCatalogue(
     publish,
     withdraw: (id: string) => withdrawPack(store, id),
     stop: () => server.close(),
-    restart: () => start(Number(new URL(url).port)),
+    restart: (newEnv?) => start(Number(new URL(url).port), newEnv),
+    /** The last sign-in code for an address. */
+    codeFor: (email: string) => codes.get(email),
     async close() {
       await server.close();
       await store.close();

@@ -1,5 +1,5 @@
 /** Everything that runs for the life of the app, started once before the first screen. */
-import { attachToken } from '../auth';
+import { attachToken, resumeSignIn } from '../auth';
 import { scanPacks } from '../data/packs';
 import { watchViewer } from '../data/posts';
 import { recoverTakes } from '../data/takes';
@@ -10,6 +10,7 @@ import { refreshQueriesWithApp } from '../lib/queries';
 const SERVICES: (() => unknown)[] = [
   // First, so that no request goes without it.
   attachToken,
+  resumeSignIn,
   watchConnection,
   refreshQueriesWithApp,
   watchViewer,

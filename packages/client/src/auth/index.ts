@@ -1,4 +1,5 @@
 export { attachToken } from './bearer';
+export { sendCode, signInWithCode } from './email';
 export { deleteAccount, signOut } from './leaving';
 export { requireSignIn } from './requireSignIn';
 export {
@@ -8,3 +9,4 @@ export {
   onAccountChange,
   useAccount
 } from './session';
+export { resumeSignIn, startSocialSignIn, useIsReturning } from './social';

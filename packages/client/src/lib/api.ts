@@ -24,7 +24,8 @@ export class ApiFailure extends Error {
     readonly kind: 'unreachable' | 'refused' | 'malformed' | 'cancelled',
     readonly status?: number,
     /** The backend's own error code, when it refused. */
-    readonly code?: ErrorCode
+    readonly code?: ErrorCode,
+    readonly retryAfterSeconds?: number
   ) {
     super(['Request', kind, status, code].filter(Boolean).join(' '));
     this.name = 'ApiFailure';
@@ -35,13 +36,18 @@ function failureOf(error: unknown): unknown {
   if (isCancel(error)) return new ApiFailure('cancelled');
   if (!isAxiosError(error)) return error;
   const { response } = error;
-  const code = errorBodySchema.safeParse(response?.data).data?.code;
-  if (!response || !(code || isBackendAnswer(response.status))) {
+  const body = errorBodySchema.safeParse(response?.data).data;
+  if (!response || !(body || isBackendAnswer(response.status))) {
     noteReachable(false);
     return new ApiFailure('unreachable');
   }
   noteReachable(true);
-  return new ApiFailure('refused', response.status, code);
+  return new ApiFailure(
+    'refused',
+    response.status,
+    body?.code,
+    body?.retryAfterSeconds
+  );
 }
 
 export async function request<Answer>(

@@ -7,6 +7,12 @@ export function describeFailure(error: unknown): string {
   if (error instanceof ApiFailure && error.kind === 'unreachable') {
     return t('common.unreachable');
   }
+  if (error instanceof ApiFailure && error.retryAfterSeconds) {
+    const minutes = Math.ceil(error.retryAfterSeconds / 60);
+    return minutes > 60
+      ? t('account.waitHours', { count: Math.ceil(minutes / 60) })
+      : t('account.waitMinutes', { count: minutes });
+  }
   reportError(error);
   return t('common.failed');
 }
