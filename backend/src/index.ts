@@ -10,9 +10,10 @@ export {
   type TutorialBundle,
   withdrawTutorial
 } from './catalogue/tutorials';
+export type { ServerOptions } from './options';
 export { seedDemoPosts } from './posts/demo';
 export { listReports, type ReportedPost } from './posts/reports';
 export { removePost } from './posts/removal';
-export { buildServer, type ServerOptions } from './server';
+export { buildServer } from './server';
 export { readSettings, type Settings } from './settings';
 export { openMemoryStore, openStore, type Store } from './store/store';

@@ -2,7 +2,6 @@
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
 
-import type { ShowCode } from './accounts/codeSender';
 import { ownRoutes } from './accounts/ownRoutes';
 import { profileRoutes } from './accounts/profileRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
@@ -11,23 +10,13 @@ import { catalogueRoutes } from './catalogue/routes';
 import { keepTidy } from './housekeeping';
 import { Refusal, sendFailure } from './http/refusal';
 import { staticRoutes } from './http/staticRoutes';
+import type { ServerOptions } from './options';
 import { postRoutes } from './posts/routes';
-import type { Settings } from './settings';
-import type { Store } from './store/store';
 import { walletRoutes } from './wallet/routes';
 
 const SILENT_CONNECTION_MS = 2 * 60_000;
 /** To receive one request: the longest upload on a slow line. */
 const WHOLE_REQUEST_MS = 2 * 3_600_000;
-
-export interface ServerOptions {
-  store: Store;
-  settings: Settings;
-  /** A built browser preview to serve at `/`. Its `assets/` are cached for ever. */
-  previewDir?: string;
-  /** Gets each sign-in code when no SMTP_URL is set. By default they are printed. */
-  showCode?: ShowCode;
-}
 
 /** What these answer depends on who asks, so no cache may keep it. */
 async function personalRoutes(

@@ -7,7 +7,7 @@ import { countUse } from '../http/rateLimit';
 import { parseInput, Refusal } from '../http/refusal';
 import { withdrawLikes } from '../posts/likes';
 import { deletePosts } from '../posts/removal';
-import type { ServerOptions } from '../server';
+import type { ServerOptions } from '../options';
 import { releaseFiles, sweepFiles } from '../store/files';
 import type { Store } from '../store/store';
 import { isUniqueViolation } from '../store/transact';

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Profile } from 'shared';
 
 import { idIn, Refusal } from '../http/refusal';
-import type { ServerOptions } from '../server';
+import type { ServerOptions } from '../options';
 import type { Db } from '../store/tables';
 import { actAs, callerId, viewerId } from './sessions';
 import { requireUser, toUser } from './users';

@@ -9,7 +9,7 @@ import {
 
 import { countUse } from '../http/rateLimit';
 import { parseInput, Refusal } from '../http/refusal';
-import type { ServerOptions } from '../server';
+import type { ServerOptions } from '../options';
 import { codeSender } from './codeSender';
 import { issueCode, redeemCode } from './emailCodes';
 import { endSession } from './sessions';

@@ -19,7 +19,7 @@ import { z } from 'zod';
 
 import { countUse } from '../http/rateLimit';
 import { parseInput, Refusal } from '../http/refusal';
-import type { ServerOptions } from '../server';
+import type { ServerOptions } from '../options';
 import { newSecret, sha256 } from '../store/keys';
 import type { Tables } from '../store/tables';
 import { transact } from '../store/transact';

@@ -14,7 +14,7 @@ import { actAs, callerId, viewerId } from '../accounts/sessions';
 import { withForm } from '../http/form';
 import { countUse } from '../http/rateLimit';
 import { idIn, parseInput, Refusal } from '../http/refusal';
-import type { ServerOptions } from '../server';
+import type { ServerOptions } from '../options';
 import { sweepFiles } from '../store/files';
 import type { Store } from '../store/store';
 import { readFeed } from './feed';

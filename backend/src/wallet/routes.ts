@@ -10,7 +10,7 @@ import { actAs, callerId } from '../accounts/sessions';
 import { releasedPack } from '../catalogue/packs';
 import { countUse } from '../http/rateLimit';
 import { parseInput, Refusal } from '../http/refusal';
-import type { ServerOptions } from '../server';
+import type { ServerOptions } from '../options';
 import { addEntries, payForPack, readWallet } from './wallets';
 
 /** Room for a full wallet of the longest entries. */
