@@ -45,6 +45,26 @@ test('a hit sounds on the very next frame, exactly as sampled', async ({
   expect(differenceDb(right, asSampled(heard.right))).toBeLessThan(-90);
 });
 
+test('a short hit sounds in full, though JavaScript stalled as it was being started', async ({
+  play
+}) => {
+  const { left } = await play(
+    {
+      seconds: 1,
+      pads: { 0: { wave: steady(2400) }, 1: { wave: steady(48) } }
+    },
+    async ({ pads, clock }) => {
+      // Leaves the scheduler's timer overdue after the stall.
+      pads.hit(1);
+      await clock.stallJavaScript(200);
+      clock.readOnceAsOf(clock.frame - 4800);
+      pads.hit(0);
+      await clock.wait(300);
+    }
+  );
+  expect([onsets(left), lastSound(left)]).toEqual([[0, 9600], 9600 + 2399]);
+});
+
 test('three fingers at once give three sounds, and two on one pad give one', async ({
   play
 }) => {

@@ -3,9 +3,9 @@
  * that wakes whatever has work, and the watch on a clock that stops moving.
  */
 import type { AudioContext } from 'react-native-audio-api';
-import { SAMPLE_RATE_HZ } from 'shared';
 
 import type { Interruption } from './contract';
+import { clockFrame } from './graph/time';
 import type { AudioPlatform } from './platform';
 
 const TICK_MS = 25;
@@ -57,9 +57,8 @@ export class Output {
     return this.pendingChanges === 0 && this.context.state === 'running';
   }
 
-  /** The next frame to be rendered. */
   frame(): number {
-    return Math.round(this.context.currentTime * SAMPLE_RATE_HZ);
+    return clockFrame(this.context);
   }
 
   /** Resolves once the output is running or held. */

@@ -10,7 +10,7 @@ import type {
   GainNode
 } from 'react-native-audio-api';
 
-import { sourceTime } from './time';
+import { clockFrame, sourceTime } from './time';
 import { Voice } from './Voice';
 
 /** More than a device buffer: room for a late start, and for a stop to be noticed. */
@@ -28,7 +28,7 @@ export class LiveVoice extends Voice {
 
   /** Left unconnected, an armed voice costs the audio thread nothing. `slot` is null for a click. */
   constructor(
-    context: BaseAudioContext,
+    private readonly context: BaseAudioContext,
     buffer: AudioBuffer,
     readonly slot: number | null
   ) {
@@ -45,9 +45,10 @@ export class LiveVoice extends Voice {
   startInto(destination: AudioNode, frame: number, manner: Manner): void {
     this.level.connect(destination);
     this.start(frame, manner);
-    this.startFrame = frame;
+    // Read afresh: a start that a stall made late plays from the top, and ends late.
+    this.startFrame = Math.max(frame, clockFrame(this.context));
     if (manner.loops) return;
-    this.endFrame = frame + this.buffer.length - manner.offsetFrames;
+    this.endFrame = this.startFrame + this.buffer.length - manner.offsetFrames;
   }
 
   /** Keeps track of its end. Changes come in time order. */
