@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { Ears } from './pads/Ears';
 import { Fingers } from './pads/Fingers';
 import { inPage } from './pads/inPage';
-import { light, PACK, test } from './pads/test';
+import { light, openPads, PACK, test } from './pads/test';
 import { levelOf, slotsIn } from './pads/tonePack';
 
 const pads = (...indexes: number[]) => indexes.map((index) => `pad-${index}`);
@@ -23,6 +23,28 @@ test('the first touch sounds, before it lifts', async ({ page, context }) => {
   await fingers.tap(`pack-card-${PACK.pack.id}`, 'pack-open');
   await fingers.down('pad-0');
   expect(slotsIn(await new Ears(device).heard())).toEqual([0]);
+});
+
+test('a pad plays from the moment that it is on the page', async ({
+  page,
+  fingers,
+  ears
+}) => {
+  await fingers.tap('pads-back');
+  await page.evaluate(() => {
+    const watcher = new MutationObserver(() => {
+      const pad = document.querySelector('[data-testid="pad-0"]');
+      if (!pad) return;
+      watcher.disconnect();
+      const { x, y } = pad.getBoundingClientRect();
+      const touch = { pointerId: 1, bubbles: true, clientX: x, clientY: y };
+      for (const type of ['pointerdown', 'pointerup'])
+        pad.dispatchEvent(new PointerEvent(type, touch));
+    });
+    watcher.observe(document.body, { childList: true, subtree: true });
+  });
+  await openPads(page);
+  expect(slotsIn(await ears.heard())).toEqual([0]);
 });
 
 test('three fingers at once give three sounds', async ({ fingers, ears }) => {

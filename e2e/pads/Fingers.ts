@@ -21,9 +21,7 @@ export class Fingers {
 
   async find(place: Place): Promise<Point> {
     if (typeof place !== 'string') return place;
-    // gesture-handler starts to listen a frame or two after its view is drawn.
     const script = `[...document.querySelectorAll('[data-testid="${place}"]')]
-      .filter((view) => !view.parentElement.matches('[style*="display: contents"]') || view.style.touchAction)
       .map((view) => view.getBoundingClientRect().toJSON())
       .find((box) => box.width > 0)`;
     let box;

@@ -3,7 +3,7 @@
  * never activates, so it cancels no other and waits for none: pads, faders and
  * buttons all work at once, and each finger is reported as it lands.
  */
-import { useEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useReducer } from 'react';
 import {
   GestureStateManager,
   type GestureTouchEvent,
@@ -43,6 +43,15 @@ function countFingers(tag: number, count: number): void {
   fingerTags.set(others.concat(new Array<number>(count).fill(tag)));
 }
 
+/**
+ * gesture-handler starts to listen in a passive effect, which React leaves until
+ * after the control is drawn, unless a layout effect has asked for a render.
+ */
+function useEffectsBeforePaint(): void {
+  const [, render] = useReducer(() => true, false);
+  useLayoutEffect(render, [render]);
+}
+
 export function useTouches(handlers: TouchHandlers): ManualGesture {
   const config = useMemo(() => {
     const { onDown, onMove, onUp } = handlers;
@@ -76,6 +85,7 @@ export function useTouches(handlers: TouchHandlers): ManualGesture {
 
   const gesture = useManualGesture(config);
   const { handlerTag } = gesture;
+  useEffectsBeforePaint();
   // A control that goes away under a finger never hears it lift.
   useEffect(
     () => () => scheduleOnUI(countFingers, handlerTag, 0),
