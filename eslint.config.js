@@ -25,6 +25,7 @@ const DOORS = {
   'react-native-video': 'components/VideoPlayer.tsx',
   'react-native-vision-camera': 'lib/camera/**',
   'react-native-permissions': 'lib/camera/**',
+  'react-native-image-picker': 'lib/pickPhoto.ts',
   'react-native-share': 'lib/shareFile.ts'
 };
 

@@ -12,9 +12,9 @@ export function cardIds(page: Page) {
 export const expectCards = (page: Page, ids: string[]) =>
   expect.poll(() => cardIds(page)).toEqual(ids);
 
-/** Drags a finger down the grid. */
-export async function pull(page: Page) {
-  const grid = page.getByTestId('pack-grid');
+/** Drags a finger down a list. */
+export async function pull(page: Page, listId = 'pack-grid') {
+  const grid = page.getByTestId(listId);
   await expect(grid).toBeVisible();
   await grid.evaluate((list) => (list.scrollTop = 0));
   const { x, y } = await grid.boundingBox();

@@ -10,7 +10,10 @@ const WHEN = new Intl.DateTimeFormat(undefined, {
   year: 'numeric'
 });
 
-export function describeTake({ presetName, createdAt }: Recording): string {
+export function describeTake({
+  presetName,
+  createdAt
+}: Pick<Recording, 'presetName' | 'createdAt'>): string {
   const date = WHEN.format(new Date(createdAt));
   return t('tracks.detail', { preset: presetName, date });
 }
