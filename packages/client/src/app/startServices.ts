@@ -3,6 +3,7 @@ import { attachToken, resumeSignIn } from '../auth';
 import { scanPacks } from '../data/packs';
 import { watchViewer } from '../data/posts';
 import { recoverTakes } from '../data/takes';
+import { keepWalletSynced } from '../data/wallet/schedule';
 import { watchConnection } from '../lib/connection';
 import { reportError } from '../lib/crashReports';
 import { refreshQueriesWithApp } from '../lib/queries';
@@ -14,6 +15,7 @@ const SERVICES: (() => unknown)[] = [
   watchConnection,
   refreshQueriesWithApp,
   watchViewer,
+  keepWalletSynced,
   scanPacks,
   recoverTakes
 ];

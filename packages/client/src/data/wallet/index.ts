@@ -1,1 +1,7 @@
-export { addToWallet, unlockPack, useWallet } from './walletStore';
+export { unlockPack } from './sync';
+export {
+  addToWallet,
+  currentWallet,
+  useWallet,
+  walletOwner
+} from './walletStore';

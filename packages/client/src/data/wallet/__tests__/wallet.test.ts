@@ -1,17 +1,17 @@
+/** @jest-environment node */
 import version1 from '../__fixtures__/wallet.v1.json';
+import { launch } from './device';
 
-const DUB = { id: 'dub', priceCoins: 200 };
+const DUB = { id: 'dub', priceCoins: 200, sourceType: 'pack' };
 
-/** Starts the wallet afresh over what a disk holds. */
-function launch(text) {
-  jest.resetModules();
-  const disk = require('../../keyValue').mainArea();
-  disk.set('wallet/guest', text);
-  return { disk, ...require('../walletStore') };
+function guest() {
+  const { disk } = launch('');
+  disk.set('wallet/guest', JSON.stringify(version1));
+  return launch('', disk);
 }
 
 it('opens a wallet stored in version 1', () => {
-  expect(launch(JSON.stringify(version1)).currentWallet()).toMatchObject({
+  expect(guest().currentWallet()).toMatchObject({
     coins: 250,
     adFree: true,
     arcadeProgress: { 'level-1': 2 },
@@ -20,17 +20,32 @@ it('opens a wallet stored in version 1', () => {
   });
 });
 
-it('charges once for a double tap, and the unlock outlasts a restart', () => {
-  const { disk, unlockPack } = launch(JSON.stringify(version1));
-  expect([unlockPack(DUB), unlockPack(DUB)]).toEqual([true, true]);
-  expect(launch(disk.getString('wallet/guest')).currentWallet()).toMatchObject({
+it('charges once for a double tap, and the unlock outlasts a restart', async () => {
+  const { disk, unlockPack, requests } = guest();
+  expect(await Promise.all([unlockPack(DUB), unlockPack(DUB)])).toEqual([
+    true,
+    true
+  ]);
+  expect(launch('', disk).currentWallet()).toMatchObject({
     coins: 50,
     unlockedPackIds: ['dub', 'skyline']
   });
+  expect(requests).toEqual([]);
 });
 
-it('takes nothing for a pack above the balance', () => {
-  const { unlockPack, currentWallet } = launch(JSON.stringify(version1));
-  expect(unlockPack({ id: 'dear', priceCoins: 251 })).toBe(false);
+it('takes nothing for a pack above the balance', async () => {
+  const { unlockPack, currentWallet } = guest();
+  expect(await unlockPack({ ...DUB, priceCoins: 251 })).toBe(false);
   expect(currentWallet().coins).toBe(250);
+});
+
+it('changes nothing when the disk or the format refuses an entry', async () => {
+  const { disk, addToWallet, unlockPack, currentWallet } = guest();
+  expect(() => addToWallet([{ id: 'Not an id', coins: 1 }])).toThrow();
+  jest.spyOn(disk, 'set').mockImplementationOnce(() => {
+    throw new Error('The disk is full.');
+  });
+  await expect(unlockPack(DUB)).rejects.toThrow('full');
+  expect(currentWallet().entries).toEqual(version1.data);
+  expect(launch('', disk).currentWallet().entries).toEqual(version1.data);
 });
