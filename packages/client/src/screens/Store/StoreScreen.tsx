@@ -1,41 +1,35 @@
-/** The coin balance and the coin packs. */
-import { useMutation, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+/** The coin balance, the coin packs, remove ads and restore. */
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import {
   Banner,
   Button,
   Card,
-  Fill,
-  Icon,
+  EmptyState,
   OfflineBanner,
   Page,
-  Row,
-  showToast,
   Text
 } from '../../components';
 import { useWallet } from '../../data/wallet';
+import { syncWalletSoon } from '../../data/wallet/schedule';
 import { useIsOnline } from '../../lib/connection';
-import { describeFailure } from '../../lib/describeFailure';
 import { purchaseService } from '../../lib/purchases';
-import { buyCoins } from './buyCoins';
+import { restorePurchases, RESTORING, useCheckout } from './checkout';
+import { ProductCard } from './ProductCard';
 
 export function StoreScreen(): ReactElement {
   const { t } = useTranslation();
   const { coins } = useWallet();
-  const isOnline = useIsOnline();
+  const pending = useCheckout();
+  const disabled = !useIsOnline() || pending !== null;
   const products = useQuery({
     queryKey: ['products'],
     queryFn: () => purchaseService.getProducts()
   });
-  const purchase = useMutation({
-    mutationFn: buyCoins,
-    onSuccess(status) {
-      if (status === 'failed') showToast(t('wallet.failed'));
-    },
-    onError: (error) => showToast(describeFailure(error))
-  });
+  useEffect(syncWalletSoon, []);
 
   return (
     <Page>
@@ -54,29 +48,33 @@ export function StoreScreen(): ReactElement {
         </Text>
       </Card>
       <Banner message={t('wallet.noCharge')} />
+      {products.isPending && (
+        <ActivityIndicator aria-label={t('common.loading')} />
+      )}
+      {products.isLoadingError && (
+        <EmptyState
+          icon='alert'
+          title={t('wallet.noProducts')}
+          action={{
+            label: t('common.retry'),
+            onPress: () => void products.refetch()
+          }}
+        />
+      )}
       {products.data?.map((product) => (
-        <Card key={product.id}>
-          <Row>
-            <Icon name='coin' tone='coin' isFilled />
-            <Fill>
-              <Text variant='title'>
-                {t('wallet.coins', { count: product.coins })}
-              </Text>
-            </Fill>
-            <Button
-              testID={`buy-${product.id}`}
-              isCompact
-              label={t('wallet.get')}
-              aria-label={t('wallet.getCoins', { count: product.coins })}
-              isBusy={
-                purchase.isPending && purchase.variables.id === product.id
-              }
-              disabled={!isOnline || purchase.isPending}
-              onPress={() => purchase.mutate(product)}
-            />
-          </Row>
-        </Card>
+        <ProductCard key={product.id} product={product} disabled={disabled} />
       ))}
+      <Button
+        testID='restore-purchases'
+        kind='secondary'
+        label={t('wallet.restore')}
+        isBusy={pending === RESTORING}
+        disabled={disabled}
+        onPress={() => void restorePurchases()}
+      />
+      <Text variant='secondary' tone='muted' isCentered>
+        {t('wallet.restoreHint')}
+      </Text>
     </Page>
   );
 }
