@@ -1,5 +1,5 @@
 /** The settings that all voices share: rate, levels and filter. */
-import type { Command, CommandOf } from 'shared';
+import type { Command, CommandOf, PadSettings } from 'shared';
 
 import {
   cutoffHz,
@@ -10,7 +10,6 @@ import {
   sceneOfSlot,
   type Effects
 } from './curves';
-import type { KitPad } from './state';
 
 export interface Controls {
   rate: number;
@@ -29,7 +28,7 @@ const rounded = (value: number) => Math.round(value * 1e4) / 1e4;
  * used it rests at the edges of hearing: switching it out again would click.
  */
 export function controlsFor(
-  pads: readonly KitPad[],
+  pads: readonly PadSettings[],
   effects: Effects,
   wasFiltering: boolean
 ): Controls {

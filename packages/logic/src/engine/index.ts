@@ -12,11 +12,5 @@ export * from './lights';
 export * from './plan';
 export * from './replay';
 export { MAX_VOICES } from './StageEdit';
-export {
-  createDeckState,
-  isAtRest,
-  slotsToArm,
-  type DeckState,
-  type KitPad
-} from './state';
+export { createDeckState, isAtRest, slotsToArm, type DeckState } from './state';
 export * from './waves';
