@@ -10,7 +10,6 @@ import { SPACE, useTheme } from '../../theme';
 import { Loading } from '../EmptyState';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { Fill } from '../Row';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { PresetFault } from './PresetFault';
@@ -72,10 +71,10 @@ export function OpenPreset({
 
   if (opening.kind === 'open') {
     return (
-      <Fill>
+      <>
         {children(opening.instrument)}
         <TapToStart instrument={opening.instrument} />
-      </Fill>
+      </>
     );
   }
   return (

@@ -1,33 +1,25 @@
-/**
- * One pad as a control: for fingers, for the keyboard and for a screen reader.
- * Both scenes' faces stay mounted: rendering twelve anew would hold up the hit
- * that follows a change of scene.
- */
-import { sceneOfSlot } from 'logic';
-import { type ReactElement, type RefObject, useEffect, useRef } from 'react';
+/** One pad as a control: for fingers, for the keyboard and for a screen reader. */
+import { slotOf } from 'logic';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
-import type { Pad } from 'shared';
 
-import { SPACE } from '../../theme';
-import { pressProps, speakState } from '../controls/assistive';
+import { pressProps } from '../controls/assistive';
 import { useShortcut } from '../controls/keyboard';
 import { padShortcut } from '../controls/shortcuts';
 import type { Finger } from './fingers';
 import { type Grid, padRect } from './geometry';
+import { PadButton } from './PadButton';
 import { PadFace } from './PadFace';
 import type { Targets } from './TargetOutline';
 import type { Board } from './useBoard';
 import { type PadActions, usePadTouches } from './usePadTouches';
 
-export const PAD_INSET = SPACE.xs;
-
 export interface PadCellProps {
   board: Board;
-  pad: Pad;
-  slot: number;
+  index: number;
   grid: Grid;
   fingers: SharedValue<Finger[]>;
   actions: PadActions;
@@ -35,41 +27,10 @@ export interface PadCellProps {
   targets?: Targets;
 }
 
-/** A one-shot is over too soon for its playing to be worth a word. */
-function useSpokenState(
-  { lightsStore }: Board,
-  slot: number,
-  isLoop: boolean
-): RefObject<View | null> {
-  const { t } = useTranslation();
-  const view = useRef<View>(null);
-  useEffect(() => {
-    let spoken: string | undefined;
-    const speak = (): void => {
-      const light = lightsStore.getState().pads[slot];
-      if (!light || !view.current) return;
-      const state = isLoop ? light.state : 'idle';
-      if (spoken === `${state} ${light.isSilenced}`) return;
-      spoken = `${state} ${light.isSilenced}`;
-      const words = [
-        isLoop && t(`pads.state.${state}`),
-        light.isSilenced && t('pads.state.silenced')
-      ];
-      const text = words.filter(Boolean).join(', ');
-      speakState(view.current, text, isLoop ? state !== 'idle' : undefined);
-    };
-    speak();
-    return lightsStore.subscribe(speak);
-  }, [lightsStore, slot, isLoop, t]);
-  return view;
-}
-
 export function PadCell(props: PadCellProps): ReactElement {
-  const { board, pad, slot, grid, fingers, actions, onSettings } = props;
+  const { board, index, grid, fingers, actions, onSettings, targets } = props;
   const { t } = useTranslation();
-  const { index } = pad;
   const gesture = usePadTouches(index, grid, fingers, actions);
-  const view = useSpokenState(board, slot, pad.mode === 'loop');
   const isHeld = useDerivedValue(() =>
     fingers.get().some((finger) => finger.pad === index)
   );
@@ -77,57 +38,38 @@ export function PadCell(props: PadCellProps): ReactElement {
   const play = (): void => actions.land(index, Date.now());
   const settings = onSettings && {
     label: t('pads.settings.open'),
-    onPress: () => onSettings(slot)
+    onPress: () => onSettings(slotOf(board.scene(), index))
   };
-  const shortcut = padShortcut(index, grid.columns);
-  useShortcut(shortcut, (isShifted) =>
+  useShortcut(padShortcut(index, grid.columns), (isShifted) =>
     isShifted && settings ? settings.onPress() : play()
   );
 
+  const sides = board.instrument.preset.scenes.flatMap(
+    ({ index: scene, pads }) => {
+      const pad = pads[index];
+      if (!pad) return [];
+      return {
+        slot: slotOf(scene, index),
+        isLoop: pad.mode === 'loop',
+        label: t(`pads.pad.${pad.mode}`, { name: pad.name }),
+        face: <PadFace {...{ board, pad, scene, grid, isHeld, targets }} />
+      };
+    }
+  );
   const { x, y, ...cell } = padRect(index, grid);
   return (
     <View style={[styles.place, cell, { left: x, top: y }]}>
       <GestureDetector gesture={gesture} enableContextMenu={false}>
-        <View
-          ref={view}
+        <PadButton
           testID={`pad-${index}`}
-          role='button'
-          aria-label={t(`pads.pad.${pad.mode}`, { name: pad.name })}
+          board={board}
+          sides={sides}
           {...pressProps(play, settings)}
-          style={cell}>
-          {board.instrument.preset.scenes.map(({ index: scene, pads }) => {
-            const face = pads[index];
-            const isShown = scene === sceneOfSlot(slot);
-            return (
-              face && (
-                <View
-                  key={scene}
-                  testID={isShown ? 'shown-face' : undefined}
-                  style={[styles.face, !isShown && styles.hidden]}>
-                  <PadFace
-                    board={board}
-                    pad={face}
-                    scene={scene}
-                    grid={grid}
-                    isHeld={isHeld}
-                    targets={props.targets}
-                  />
-                </View>
-              )
-            );
-          })}
-        </View>
+          style={cell}
+        />
       </GestureDetector>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  place: { position: 'absolute' },
-  face: {
-    ...StyleSheet.absoluteFill,
-    margin: PAD_INSET,
-    pointerEvents: 'none'
-  },
-  hidden: { opacity: 0 }
-});
+const styles = StyleSheet.create({ place: { position: 'absolute' } });

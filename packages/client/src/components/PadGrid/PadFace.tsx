@@ -93,18 +93,18 @@ export const PadFace = memo(function PadFace(
           glow={glow}
         />
       </View>
-      <WhileShown board={board} scene={scene}>
-        <Animated.Text
-          numberOfLines={isNarrow ? 2 : 1}
-          maxFontSizeMultiplier={STAGE_TEXT_SCALE}
-          style={[type, isRoomy ? styles.name : styles.smallName, ink]}>
+      <Animated.Text
+        numberOfLines={isNarrow ? 2 : 1}
+        maxFontSizeMultiplier={STAGE_TEXT_SCALE}
+        style={[type, isRoomy ? styles.name : styles.smallName, ink]}>
+        <WhileShown board={board} scene={scene}>
           {pad.name}
-        </Animated.Text>
-        <KeyCap
-          shortcut={padShortcut(pad.index, grid.columns)}
-          style={[styles.key, ink]}
-        />
-      </WhileShown>
+        </WhileShown>
+      </Animated.Text>
+      <KeyCap
+        shortcut={padShortcut(pad.index, grid.columns)}
+        style={[styles.key, ink]}
+      />
       {targets && <TargetOutline targets={targets} slot={slot} />}
     </Animated.View>
   );

@@ -1,21 +1,23 @@
 /** The twelve pads of the scene in view. A hit goes straight to the instrument. */
 import { slotOf } from 'logic';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
 import { useSize } from '../useSize';
 import type { Finger } from './fingers';
-import type { Columns } from './geometry';
+import { type Columns, padsIn } from './geometry';
 import { PadCell } from './PadCell';
 import type { Targets } from './TargetOutline';
-import { type Board, useScene } from './useBoard';
+import type { Board } from './useBoard';
 import type { PadActions } from './usePadTouches';
 
 export interface PadGridProps {
   board: Board;
   columns: Columns;
+  /** Shows only this many rows, from the bottom, over the whole height. */
+  rows?: number;
   /** After the sound has started. `atMs` is `Date.now()` as the finger arrived. */
   onHit?: (slot: number, atMs: number) => void;
   /** Opens a pad's settings, and says whether it did. */
@@ -23,6 +25,7 @@ export interface PadGridProps {
   /** The player cannot switch loops on or off. */
   areLoopsLocked?: boolean;
   targets?: Targets;
+  style?: StyleProp<ViewStyle>;
 }
 
 function usePadActions(props: PadGridProps): PadActions {
@@ -50,22 +53,23 @@ function usePadActions(props: PadGridProps): PadActions {
 }
 
 export function PadGrid(props: PadGridProps): ReactElement {
-  const { board, columns, onLongPress, targets } = props;
-  const scene = useScene(board);
+  const { board, columns, rows, onLongPress, targets } = props;
   const actions = usePadActions(props);
   const fingers = useSharedValue<Finger[]>([]);
   const [size, handleLayout] = useSize();
-  const grid = useMemo(() => size && { ...size, columns }, [size, columns]);
+  const grid = useMemo(
+    () => size && { ...size, columns, rows },
+    [size, columns, rows]
+  );
 
   return (
-    <View onLayout={handleLayout} style={styles.grid}>
+    <View onLayout={handleLayout} style={[styles.grid, props.style]}>
       {grid &&
-        board.instrument.preset.scenes[scene].pads.map((pad) => (
+        padsIn(grid).map((index) => (
           <PadCell
-            key={pad.index}
+            key={index}
             board={board}
-            pad={pad}
-            slot={slotOf(scene, pad.index)}
+            index={index}
             grid={grid}
             fingers={fingers}
             actions={actions}

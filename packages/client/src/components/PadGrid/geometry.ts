@@ -7,6 +7,8 @@ export type Columns = 3 | 4;
 
 export interface Grid extends Size {
   columns: Columns;
+  /** Counted from the bottom; without it, as many as a scene fills. */
+  rows?: number;
 }
 
 export interface Point {
@@ -21,10 +23,19 @@ export function gridColumns(screen: Size): Columns {
   return screen.width > screen.height ? 4 : 3;
 }
 
+function rowsOf({ columns, rows }: Grid): number {
+  'worklet';
+  return rows ?? PADS_PER_SCENE / columns;
+}
+
+export function padsIn(grid: Grid): number[] {
+  return Array.from({ length: rowsOf(grid) * grid.columns }, (_, pad) => pad);
+}
+
 /** A pad's cell, with its share of the gaps. Pad 0 is bottom left. */
 export function padRect(pad: number, grid: Grid): Rect {
   'worklet';
-  const rows = PADS_PER_SCENE / grid.columns;
+  const rows = rowsOf(grid);
   const width = grid.width / grid.columns;
   const height = grid.height / rows;
   return {
@@ -39,7 +50,7 @@ export function padRect(pad: number, grid: Grid): Rect {
 export function padAt({ x, y }: Point, grid: Grid): number | null {
   'worklet';
   if (x < 0 || y < 0 || x >= grid.width || y >= grid.height) return null;
-  const rows = PADS_PER_SCENE / grid.columns;
+  const rows = rowsOf(grid);
   const column = Math.floor((x / grid.width) * grid.columns);
   const rowFromTop = Math.floor((y / grid.height) * rows);
   return (rows - 1 - rowFromTop) * grid.columns + column;

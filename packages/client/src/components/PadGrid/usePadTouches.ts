@@ -5,15 +5,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PADS_PER_SCENE } from 'shared';
 
-import {
-  loneTouch,
-  type TouchHandlers,
-  useTouches
-} from '../controls/useTouches';
+import { type TouchHandlers, useTouches } from '../controls/useTouches';
 import { type Finger, landFinger, liftFinger, moveFinger } from './fingers';
 import { type Grid, padRect } from './geometry';
-
-const LONG_PRESS_MS = 600;
 
 /** Called on the JavaScript thread, with the time at which the finger arrived. */
 export interface PadActions {
@@ -41,13 +35,11 @@ export function usePadTouches(
         scheduleOnRN(land, pad, Date.now());
         const at = { x: left + x, y: top + y };
         fingers.set(landFinger(fingers.get(), idOf(id), pad, at));
-
-        const touch = loneTouch();
-        if (touch === null) return;
-        setTimeout(() => {
-          const isStill = fingers.get().some((finger) => finger.isStill);
-          if (isStill && loneTouch() === touch) scheduleOnRN(hold, pad);
-        }, LONG_PRESS_MS);
+      },
+      onHold: () => {
+        'worklet';
+        if (fingers.get().some(({ isStill }) => isStill))
+          scheduleOnRN(hold, pad);
       },
       onMove: ({ id, x, y }) => {
         'worklet';

@@ -13,6 +13,8 @@ import {
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
+const LONG_PRESS_MS = 600;
+
 /** In the control's own coordinates. The id is unique only within that control. */
 export interface Touch {
   id: number;
@@ -24,6 +26,8 @@ export interface Touch {
 export interface TouchHandlers {
   onDown: (touch: Touch) => void;
   onMove?: (touch: Touch) => void;
+  /** A finger has stayed for a long-press, with no other on any control in that time. */
+  onHold?: () => void;
   onUp: (touch: Touch, isCancelled: boolean) => void;
 }
 
@@ -32,9 +36,18 @@ const fingerTags = makeMutable<number[]>([]);
 const landings = makeMutable(0);
 
 /** Names the only finger on any control; null if there are more, or none. */
-export function loneTouch(): number | null {
+function loneTouch(): number | null {
   'worklet';
   return fingerTags.get().length === 1 ? landings.get() : null;
+}
+
+function awaitHold(onHold: () => void): void {
+  'worklet';
+  const touch = loneTouch();
+  if (touch === null) return;
+  setTimeout(() => {
+    if (loneTouch() === touch) onHold();
+  }, LONG_PRESS_MS);
 }
 
 function countFingers(tag: number, count: number): void {
@@ -54,13 +67,15 @@ function useEffectsBeforePaint(): void {
 
 export function useTouches(handlers: TouchHandlers): ManualGesture {
   const config = useMemo(() => {
-    const { onDown, onMove, onUp } = handlers;
+    const { onDown, onMove, onHold, onUp } = handlers;
     return {
       onTouchesDown: (event: GestureTouchEvent): void => {
         'worklet';
+        // First, since a sound waits for it.
+        for (const touch of event.changedTouches) onDown(touch);
         countFingers(event.handlerTag, event.numberOfTouches);
         landings.set(landings.get() + 1);
-        for (const touch of event.changedTouches) onDown(touch);
+        if (onHold) awaitHold(onHold);
       },
       onTouchesMove: (event: GestureTouchEvent): void => {
         'worklet';

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Instrument } from '../../audio';
-import { Fill } from '../../components';
 import { PAD_INSET, PadGrid, useBoard } from '../../components/PadGrid';
 import { isRecording } from '../../state/recorder';
 import { SPACE } from '../../theme';
@@ -44,7 +43,7 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
   const editedPad = editedSlot !== null && pads[editedSlot];
   const panel = panelWidth !== null && { width: panelWidth };
   return (
-    <Fill>
+    <>
       <View
         style={[
           styles.deck,
@@ -59,17 +58,15 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
           <TopBar board={board} tuning={tuning} columns={columns} />
           <Hint />
         </View>
-        <View
+        <PadGrid
+          board={board}
+          columns={columns}
+          onLongPress={handleLongPress}
           style={[
             styles.pads,
             panel && [styles.padsBeside, { left: panel.width + MARGIN }]
-          ]}>
-          <PadGrid
-            board={board}
-            columns={columns}
-            onLongPress={handleLongPress}
-          />
-        </View>
+          ]}
+        />
         <View style={panel && [panel, styles.grows]}>
           <EffectStrip
             tuning={tuning}
@@ -91,7 +88,7 @@ export function Deck({ instrument, layout }: DeckProps): ReactElement {
           }
         />
       )}
-    </Fill>
+    </>
   );
 }
 
@@ -99,6 +96,6 @@ const styles = StyleSheet.create({
   deck: { flex: 1, gap: SPACE.sm },
   head: { gap: SPACE.sm },
   grows: { flexGrow: 1 },
-  pads: { flex: 1, margin: -PAD_INSET },
+  pads: { margin: -PAD_INSET },
   padsBeside: { position: 'absolute', top: 0, right: 0, bottom: 0 }
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { gridColumns, padAt, padRect } from '../geometry';
+import { gridColumns, padAt, padRect, padsIn } from '../geometry';
 
 const grids = fc.record({
   width: fc.integer({ min: 200, max: 1400 }),
@@ -31,6 +31,13 @@ it('gives every point of the grid to the pad whose cell holds it', () => {
       );
     })
   );
+});
+
+it('spreads the bottom rows over the whole height when asked for fewer', () => {
+  const grid = { width: 300, height: 400, columns: 3, rows: 2 };
+  expect(padsIn(grid)).toEqual([0, 1, 2, 3, 4, 5]);
+  expect(padRect(0, grid)).toEqual({ x: 0, y: 200, width: 100, height: 200 });
+  expect(padAt({ x: 299, y: 0 }, grid)).toBe(5);
 });
 
 it('has no pad outside the grid', () => {
