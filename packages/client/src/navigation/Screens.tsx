@@ -1,20 +1,18 @@
 /** The app's one stack. Playing screens draw their own bar and cannot be swiped away. */
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer
-} from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions
 } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LatencyScreen } from '../screens/Latency/LatencyScreen';
 import { LessonScreen } from '../screens/Lesson/LessonScreen';
 import { LevelScreen } from '../screens/Level/LevelScreen';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { onboardingSeen } from '../screens/Onboarding/seen';
 import { PackDetailScreen } from '../screens/PackDetail/PackDetailScreen';
 import { PadsScreen } from '../screens/Pads/PadsScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
@@ -28,6 +26,7 @@ import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
 import { Stage } from './Stage';
 import { Tabs } from './Tabs';
+import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -39,16 +38,6 @@ const STAGE_OPTIONS: NativeStackNavigationOptions = {
   navigationBarHidden: true,
   contentStyle: { backgroundColor: PALETTES.dark.screen }
 };
-
-function useNavigationTheme(): ReactNavigation.Theme {
-  const { colors, scheme } = useTheme();
-  return useMemo(() => {
-    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-    const { link, screen, card, text, border } = colors;
-    const ours = { primary: link, background: screen, card, text, border };
-    return { ...base, colors: { ...base.colors, ...ours } };
-  }, [colors, scheme]);
-}
 
 export function Screens(): ReactElement {
   const { t } = useTranslation();
@@ -66,6 +55,7 @@ export function Screens(): ReactElement {
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        initialRouteName={onboardingSeen.read() ? 'Tabs' : 'Onboarding'}
         screenOptions={{
           title: '',
           headerShadowVisible: false,
@@ -76,6 +66,11 @@ export function Screens(): ReactElement {
         <Stack.Screen
           name='Tabs'
           component={Tabs}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen
+          name='Onboarding'
+          component={OnboardingScreen}
           options={{ headerShown: false }}
         />
         <Stack.Screen name='PackDetail' component={PackDetailScreen} />

@@ -10,7 +10,7 @@ import { CommunityScreen } from '../screens/Community/CommunityScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { TracksScreen } from '../screens/Tracks/TracksScreen';
 import { TutorialsScreen } from '../screens/Tutorials/TutorialsScreen';
-import { useTheme } from '../theme';
+import { SPACE, useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 import { TabHeader } from './TabHeader';
 
@@ -43,6 +43,8 @@ export function Tabs(): ReactElement {
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
+        // "Community" needs the item's padding too, on a 320 pt screen.
+        tabBarLabelStyle: { marginHorizontal: -SPACE.xs },
         tabBarHideOnKeyboard: true,
         tabBarStyle: { height: BAR_HEIGHT + bottom }
       })}>

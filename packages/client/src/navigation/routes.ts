@@ -12,6 +12,7 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
+  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PackDetail: { packId: string };
   Pads: { packId: string; presetId: string };

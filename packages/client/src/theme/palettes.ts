@@ -61,3 +61,11 @@ export const PALETTES: Record<Scheme, Palette> = {
     scrim: '#0E1116D9'
   }
 };
+
+/** Twelve pad colours, from the top left, for pictures that show no real pack. */
+export const PICTURE_PADS = [
+  ['#FD8863', '#FD8863', '#FFD166'],
+  ['#EF8DFF', '#6897FF', '#74DCFD'],
+  ['#6897FF', '#74DCFD', '#7CFF86'],
+  ['#FD8863', '#FD8863', '#FFD166']
+].flat();
