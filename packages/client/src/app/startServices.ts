@@ -7,6 +7,7 @@ import { keepWalletSynced } from '../data/wallet/schedule';
 import { watchConnection } from '../lib/connection';
 import { reportError } from '../lib/crashReports';
 import { refreshQueriesWithApp } from '../lib/queries';
+import { watchShares } from '../state/sharing';
 
 const SERVICES: (() => unknown)[] = [
   // First, so that no request goes without it.
@@ -17,6 +18,7 @@ const SERVICES: (() => unknown)[] = [
   watchViewer,
   keepWalletSynced,
   scanPacks,
+  watchShares,
   recoverTakes
 ];
 

@@ -7,6 +7,7 @@ export * from './glyphs';
 export * from './Icon';
 export * from './IconButton';
 export * from './Page';
+export * from './ProgressBar';
 export * from './Question';
 export * from './Row';
 export * from './Sheet';

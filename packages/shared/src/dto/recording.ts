@@ -40,7 +40,9 @@ export const recordingSchema = takeOriginSchema.extend({
   /** When in the take the video's first frame was shot. */
   videoOffsetMs: z.number(),
   status: z.enum(['local', 'uploading', 'published', 'failed']),
-  postId: z.string().nullable()
+  postId: z.string().nullable(),
+  /** The account that published it. */
+  authorId: z.string().optional()
 });
 export type Recording = z.infer<typeof recordingSchema>;
 

@@ -12,3 +12,4 @@ export {
 export { recoverTakes } from './recovery';
 export { deleteTake } from './removal';
 export { type SavedRecording, saveTake, useSaveState } from './saving';
+export { uploadTake } from './upload';

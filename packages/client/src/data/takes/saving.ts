@@ -11,7 +11,8 @@ import { renderWav, requireRecording } from './rendering';
 export type SavedRecording = Recording & { audioPath: string };
 
 export type SaveState =
-  | { stage: 'unsaved' | 'saved' }
+  | { stage: 'unsaved' }
+  | { stage: 'saved' }
   | { stage: 'saving'; percent: number }
   | { stage: 'stuck'; message: string };
 

@@ -13,6 +13,7 @@ import { describeTake } from './describeTake';
 import { LogPlayer } from './LogPlayer';
 import { NameField } from './NameField';
 import { SaveControl } from './SaveControl';
+import { ShareControl } from './ShareControl';
 import { askToDelete, askToSave, discard, save, shareWav } from './takeActions';
 import { WavPlayer } from './WavPlayer';
 
@@ -55,6 +56,7 @@ function Review({ recording }: { recording: Recording }): ReactElement {
         <WavPlayer recording={{ ...recording, audioPath }} />
       )}
       <SaveControl {...recording} />
+      <ShareControl {...recording} />
       <Button
         testID='take-share-file'
         kind='secondary'

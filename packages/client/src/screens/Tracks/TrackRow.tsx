@@ -19,15 +19,18 @@ import {
   Text
 } from '../../components';
 import { useRecording, useSaveState } from '../../data/takes';
+import { useShareState } from '../../state/sharing';
 import { SPACE } from '../../theme';
 import { describeTake } from '../Review/describeTake';
 import { askToDelete } from '../Review/takeActions';
 
 function Status(recording: Recording): ReactElement {
   const { t } = useTranslation();
-  const state = useSaveState(recording);
-  const status = state.stage === 'saved' ? recording.status : state.stage;
-  const percent = state.stage === 'saving' ? state.percent : 0;
+  const saving = useSaveState(recording);
+  const sharing = useShareState(recording);
+  const state = saving.stage === 'saved' ? sharing : saving;
+  const status = state.stage;
+  const percent = 'percent' in state ? state.percent : 0;
   const needsCare = ['unsaved', 'stuck', 'failed'].includes(status);
   return (
     <Text variant='caption' tone={needsCare ? 'caution' : 'link'}>
