@@ -9,10 +9,12 @@ import type { Recording } from 'shared';
 
 import type { TakePlayer } from '../../audio';
 import { Card, IconButton, Row, Text } from '../../components';
+import { skiaView } from '../../lib/skiaView';
 import { useEveryFrame } from '../../lib/useEveryFrame';
 import { RADIUS, useTheme } from '../../theme';
 import { type Cue, TakeVideo } from './TakeVideo';
-import { Waveform } from './Waveform';
+
+const Waveform = skiaView(async () => (await import('./Waveform')).Waveform);
 
 const BUTTON_SIZE = 56;
 
