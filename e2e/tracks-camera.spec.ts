@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { launchChromium, storedPaths } from './support';
+import { storedPaths } from './support';
 import { test as base } from './pads/test';
 import { slotsIn } from './pads/tonePack';
+import { FAKE_CAMERA } from './tracks/camera';
 import {
   recordTake,
   relaunchToTracks,
@@ -11,18 +12,7 @@ import {
   sharedWav
 } from './tracks/steps';
 
-const test = base.extend({
-  browser: [
-    async ({ browserName: _ }, use) => {
-      const browser = await launchChromium([
-        '--use-fake-device-for-media-stream'
-      ]);
-      await use(browser);
-      await browser.close();
-    },
-    { scope: 'worker' }
-  ]
-});
+const test = base.extend(FAKE_CAMERA);
 
 /** Notes every request for a device, and every track that was handed out. */
 const WATCH_DEVICES = `
