@@ -64,3 +64,14 @@ export function backingFrom(
     countInBeats: COUNT_IN_BEATS
   };
 }
+
+export type SceneChange = Omit<ChartNote, 'pad'>;
+
+/** Each scene that the player must switch to, midway through the rest before it. */
+export function sceneChanges(chart: Chart): SceneChange[] {
+  return chart.flatMap(({ scene, timeMs }, index) => {
+    const before = chart[index - 1];
+    if (!before || before.scene === scene) return [];
+    return { scene, timeMs: (before.timeMs + timeMs) / 2 };
+  });
+}

@@ -9,6 +9,17 @@ const LEAD_MS = 400;
 /** What comes next shows however far off it is, and so does a change of scene. */
 const NEXT_UP = 0.3;
 
+/** After a pause, what lies before `fromMs` shows as hit long ago, and so not at all. */
+export function hitTimesFrom(
+  chart: Chart,
+  { hitAtMs }: Tally,
+  fromMs: number
+): Tally['hitAtMs'] {
+  return chart.map(({ timeMs }, index) =>
+    timeMs + HIT_WINDOW_MS < fromMs ? -Infinity : (hitAtMs[index] ?? null)
+  );
+}
+
 /** By slot, from 0 (not wanted) to 1 (now). */
 export function targetsAt(
   chart: Chart,

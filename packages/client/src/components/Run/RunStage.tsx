@@ -16,13 +16,14 @@ import type { Run } from './useRun';
 
 /** Notes fall onto three columns, whichever way the phone is held. */
 export const RUN_COLUMNS = 3;
+const ONE_SHOT_ROWS = 2;
 
 export interface RunStageProps {
   run: Run;
   title: string;
   /** What to do, shown with Start. */
   intro: string;
-  /** Stands above the pads, as wide as they are. */
+  /** Stands above the one-shots, in place of the loop pads. */
   guide?: ReactNode;
   result: (score: Score) => ReactNode;
 }
@@ -58,15 +59,15 @@ export function RunStage(props: RunStageProps): ReactElement {
           </View>
           <Fill style={styles.stack}>
             {guide}
-            <View style={styles.pads}>
-              <PadGrid
-                board={board}
-                columns={RUN_COLUMNS}
-                onHit={run.judge}
-                targets={targets}
-                areLoopsLocked
-              />
-            </View>
+            <PadGrid
+              board={board}
+              columns={RUN_COLUMNS}
+              onHit={run.judge}
+              targets={targets}
+              areLoopsLocked
+              rows={guide ? ONE_SHOT_ROWS : undefined}
+              style={styles.pads}
+            />
             {!isWide && scenes}
             {!isWide && <View style={styles.over}>{prompt}</View>}
           </Fill>
@@ -95,6 +96,6 @@ const styles = StyleSheet.create({
   wide: { flexDirection: 'row', gap: SPACE.md },
   stack: { gap: SPACE.sm },
   side: { width: '40%' },
-  pads: { flex: 1, margin: -PAD_INSET },
+  pads: { margin: -PAD_INSET },
   over: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' }
 });

@@ -1,7 +1,13 @@
 /** A run as a screen sees it: the machine, its controls, and its time on the UI thread. */
 import { useFocusEffect } from '@react-navigation/native';
 import { useActorRef } from '@xstate/react';
-import { type Piece, playerTimeMs, type Score, type Tally } from 'logic';
+import {
+  hitTimesFrom,
+  type Piece,
+  playerTimeMs,
+  type Score,
+  type Tally
+} from 'logic';
 import { useCallback, useEffect, useMemo } from 'react';
 import {
   type SharedValue,
@@ -18,6 +24,8 @@ import { runMachine } from './runMachine';
 /** The audio clock moves a buffer at a time, so small corrections are eased in. */
 const EASE_WITHIN_MS = 60;
 const EASE_SHARE = 0.1;
+/** Until the clock first runs, nothing is near. */
+const BEFORE_START_MS = -60_000;
 
 export interface Run {
   piece: Piece;
@@ -36,7 +44,7 @@ export interface Run {
 
 function useFrameTime({ lights, nowMs }: Board): SharedValue<number> {
   const offsetMs = latencyOffsetMs.useValue();
-  const timeMs = useSharedValue(0);
+  const timeMs = useSharedValue(BEFORE_START_MS);
   const originMs = useSharedValue(0);
   useAnimatedReaction(
     () => nowMs.get(),
@@ -59,8 +67,10 @@ function useHitTimes(actor: Run['actor']): Run['hitAtMs'] {
     let shown = actor.getSnapshot().context;
     const subscription = actor.subscribe(({ context }) => {
       if (context.timeMs === shown.timeMs) return;
-      const latest = context.tally.hitAtMs;
-      if (latest !== shown.tally.hitAtMs) hitAtMs.set(latest);
+      const { piece, tally, fromMs } = context;
+      if (tally !== shown.tally || fromMs !== shown.fromMs) {
+        hitAtMs.set(hitTimesFrom(piece.chart, tally, fromMs));
+      }
       shown = context;
     });
     return () => subscription.unsubscribe();

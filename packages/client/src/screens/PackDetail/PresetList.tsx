@@ -1,4 +1,5 @@
 /** The presets of a pack. Once it is downloaded, each opens. */
+import { levelThatWins } from 'logic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,7 @@ export function PresetList({
         {pack.presetIds.map((id, at) => {
           const isWithheld = !playableIds.includes(id);
           const opens = isDownloaded && !isWithheld;
+          const order = isWithheld ? levelThatWins(id)?.order : undefined;
           const Line = opens ? Tappable : View;
           return (
             <Line
@@ -40,7 +42,9 @@ export function PresetList({
               <Fill>
                 <Text variant='title'>{pack.presetNames[at]}</Text>
                 <Text variant='secondary' tone='muted'>
-                  {t(`library.detail.${isWithheld ? 'winIt' : 'scenes'}`)}
+                  {order === undefined
+                    ? t(`library.detail.${isWithheld ? 'winIt' : 'scenes'}`)
+                    : t('arcade.wonIn', { order })}
                 </Text>
               </Fill>
               {id === lastUsedId && pack.presetIds.length > 1 && (

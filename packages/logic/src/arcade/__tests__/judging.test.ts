@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   chartOf,
   emptyTally,
+  hitTimesFrom,
   judgeTap,
   playerTimeMs,
   runLengthMs,
@@ -159,6 +160,12 @@ describe('a target', () => {
   it('brightens until its note, and stays while it can be hit', () => {
     expect(lit([null, null], -200)).toEqual([0.5, 0]);
     expect(lit([null, null], 120)).toEqual([1, 0]);
+  });
+
+  it('stays dark for a note that was missed before a pause', () => {
+    expect(lit(hitTimesFrom(chart, emptyTally(chart), 500), 0)).toEqual([
+      0, 0.3
+    ]);
   });
 
   it('passes to the next note once hit or missed, however far off that is', () => {
