@@ -2,13 +2,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import {
   Banner,
   Button,
   Card,
   EmptyState,
+  Loading,
   OfflineBanner,
   Page,
   Text
@@ -48,9 +48,7 @@ export function StoreScreen(): ReactElement {
         </Text>
       </Card>
       <Banner message={t('wallet.noCharge')} />
-      {products.isPending && (
-        <ActivityIndicator aria-label={t('common.loading')} />
-      )}
+      {products.isPending && <Loading />}
       {products.isLoadingError && (
         <EmptyState
           icon='alert'
