@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Post } from 'shared';
 
-import { Icon, Tappable, Text } from '../../components';
+import { IconButton, Row, Text } from '../../components';
 import { spaceKeyProps } from '../../components/spaceKey';
 import { useLike, useViewerId } from '../../data/posts';
 import { useIsOnline } from '../../lib/connection';
-import { SPACE } from '../../theme';
 import { tapLike } from './postActions';
 
 export function LikeButton({ post }: { post: Post }): ReactElement {
@@ -18,33 +17,27 @@ export function LikeButton({ post }: { post: Post }): ReactElement {
   const isOff = !useIsOnline() || isOwn;
   const handlePress = (): void => void tapLike(post);
   return (
-    <Tappable
-      testID='post-like'
-      role='checkbox'
-      aria-checked={likedByMe}
-      aria-label={t('community.post.like', {
-        name: post.recordingName,
-        count: likeCount
-      })}
-      disabled={isOff}
-      onPress={handlePress}
-      {...(!isOff && spaceKeyProps(handlePress))}
-      style={styles.button}>
-      <Icon
-        name='heart'
+    <Row style={styles.like}>
+      <IconButton
+        testID='post-like'
+        role='checkbox'
+        aria-checked={likedByMe}
+        icon='heart'
         tone={likedByMe ? 'danger' : 'muted'}
         isFilled={likedByMe}
+        label={t('community.post.like', { name: post.recordingName })}
+        disabled={isOff}
+        onPress={handlePress}
+        {...(!isOff && spaceKeyProps(handlePress))}
       />
-      <Text variant='figure'>{likeCount}</Text>
-    </Tappable>
+      <Text
+        testID='post-like-count'
+        variant='figure'
+        aria-label={t('community.profile.likes', { count: likeCount })}>
+        {likeCount}
+      </Text>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.sm
-  }
-});
+const styles = StyleSheet.create({ like: { gap: 0 } });

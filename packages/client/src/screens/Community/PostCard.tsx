@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm
   },
-  foot: { padding: SPACE.md, paddingRight: SPACE.xs },
+  foot: { padding: SPACE.md, paddingRight: SPACE.lg },
   words: { gap: 2 }
 });
