@@ -4,11 +4,10 @@
  */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
+import { View } from 'react-native';
 import type { Pack } from 'shared';
 
-import { Button, Fill, Row, Text } from '../../components';
+import { Button, Fill, ProgressBar, Row, Text } from '../../components';
 import {
   cancelDownload,
   downloadPack,
@@ -16,52 +15,11 @@ import {
   useDownload
 } from '../../data/packs';
 import { useIsOnline } from '../../lib/connection';
-import { RADIUS, useTheme } from '../../theme';
-
-const BAR_HEIGHT = 50;
 
 export interface DownloadButtonProps {
   pack: Pack;
   /** A downloaded pack's new edition. */
   isUpdate?: boolean;
-}
-
-function Progress({ percent }: { percent: number }): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const label = t(
-    `library.download.${percent < 100 ? 'progress' : 'checking'}`,
-    {
-      percent
-    }
-  );
-  return (
-    <View
-      accessible
-      testID='pack-progress'
-      role='progressbar'
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}>
-      <Bar
-        progress={percent / 100}
-        width={null}
-        height={BAR_HEIGHT}
-        borderRadius={RADIUS.card}
-        borderColor={colors.link}
-        color={colors.wash}
-        unfilledColor={colors.card}
-        animationType='timing'
-        animationConfig={{ duration: 100 }}
-      />
-      <View style={[StyleSheet.absoluteFill, styles.label]}>
-        <Text variant='figure' numberOfLines={1}>
-          {label}
-        </Text>
-      </View>
-    </View>
-  );
 }
 
 export function DownloadButton({
@@ -102,11 +60,14 @@ export function DownloadButton({
           onPress={() => cancelDownload(pack.id)}
         />
       </Row>
-      <Progress percent={percent} />
+      <ProgressBar
+        testID='pack-progress'
+        percent={percent}
+        label={t(
+          `library.download.${percent < 100 ? 'progress' : 'checking'}`,
+          { percent }
+        )}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { alignItems: 'center', justifyContent: 'center' }
-});
