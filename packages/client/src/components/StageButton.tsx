@@ -25,7 +25,8 @@ import { Icon } from './Icon';
 export interface StageButtonProps {
   /** Spoken, not shown. */
   label: string;
-  onPress: () => void;
+  /** `atMs` is `Date.now()` as the finger arrived or lifted. */
+  onPress: (atMs: number) => void;
   icon?: Glyph;
   children?: ReactNode;
   /** Leave it out for a button that is neither on nor off. */
@@ -55,16 +56,17 @@ export function StageButton({
 }: StageButtonProps): ReactElement {
   const { colors } = useTheme();
   const landed = useSharedValue<Touch | null>(null);
-  const handlePress = useLatestCallback(() => {
-    if (!disabled) onPress();
+  const handlePress = useLatestCallback((atMs: number) => {
+    if (!disabled) onPress(atMs);
   });
-  useShortcut(shortcut, handlePress);
+  const pressNow = (): void => handlePress(Date.now());
+  useShortcut(shortcut, pressNow);
 
   const handlers = useMemo<TouchHandlers>(
     () => ({
       onDown: (touch) => {
         'worklet';
-        if (!actsOnLift) scheduleOnRN(handlePress);
+        if (!actsOnLift) scheduleOnRN(handlePress, Date.now());
         landed.set(touch);
       },
       onUp: ({ id, x, y }, isCancelled) => {
@@ -73,7 +75,8 @@ export function StageButton({
         if (from?.id !== id) return;
         landed.set(null);
         const isNear = Math.hypot(x - from.x, y - from.y) < TARGET;
-        if (actsOnLift && isNear && !isCancelled) scheduleOnRN(handlePress);
+        if (actsOnLift && isNear && !isCancelled)
+          scheduleOnRN(handlePress, Date.now());
       }
     }),
     [actsOnLift, handlePress, landed]
@@ -92,7 +95,7 @@ export function StageButton({
         aria-label={label}
         aria-disabled={disabled}
         {...selectedProps(isSelected)}
-        {...pressProps(handlePress)}
+        {...pressProps(pressNow)}
         style={[
           styles.button,
           { backgroundColor: colors[isSelected ? fill : 'card'] },
