@@ -22,7 +22,9 @@ export interface Board {
   nowMs: SharedValue<number>;
   /** The same lights, for the JavaScript thread. */
   lightsStore: StoreApi<Lights>;
+  /** The scene that is drawn, for React and for the UI thread. */
   sceneStore: StoreApi<SceneIndex>;
+  drawnScene: SharedValue<SceneIndex>;
   scene: () => SceneIndex;
   /** The very next touch plays that scene, even before it is drawn. */
   showScene: (scene: SceneIndex) => void;
@@ -49,20 +51,41 @@ function followLights(
   };
 }
 
+/** Drawn on the next frame, for the same reason. */
+function createScenes(): Pick<
+  Board,
+  'sceneStore' | 'drawnScene' | 'scene' | 'showScene'
+> {
+  let current: SceneIndex = 0;
+  const sceneStore = createStore<SceneIndex>(() => current);
+  const drawnScene = makeMutable<SceneIndex>(current);
+  return {
+    sceneStore,
+    drawnScene,
+    scene: () => current,
+    showScene(scene) {
+      if (scene === current) return;
+      current = scene;
+      requestAnimationFrame(() => {
+        drawnScene.set(current);
+        sceneStore.setState(current, true);
+      });
+    }
+  };
+}
+
 export function useBoard(instrument: Instrument): Board {
   const isFocused = useIsFocused();
-  const board = useMemo((): Board => {
-    const sceneStore = createStore<SceneIndex>(() => 0);
-    return {
+  const board = useMemo(
+    (): Board => ({
       instrument,
       lights: makeMutable(instrument.lights()),
       nowMs: makeMutable(Date.now()),
       lightsStore: createStore(() => instrument.lights()),
-      sceneStore,
-      scene: sceneStore.getState,
-      showScene: (scene) => sceneStore.setState(scene, true)
-    };
-  }, [instrument]);
+      ...createScenes()
+    }),
+    [instrument]
+  );
 
   const { nowMs } = board;
   const tick = useCallback(() => {

@@ -1,4 +1,5 @@
 /** One pad's light, as the few changing numbers that its face is drawn from. */
+import { sceneOfSlot } from 'logic';
 import {
   type DerivedValue,
   Easing,
@@ -72,13 +73,15 @@ export function usePadGlow({ lights }: Board, slot: number): PadGlow {
   return { fill, isBright, isWaiting, isSilenced };
 }
 
-/** 0 to 1 through a playing loop, else 0. With reduced motion it steps by beats. */
+/** 0 to 1 through a playing loop in view, else 0. With reduced motion it steps by beats. */
 export function useLoopProgress(
-  { lights, nowMs }: Board,
+  { lights, nowMs, drawnScene }: Board,
   slot: number
 ): DerivedValue<number> {
   const isStepped = useReducedMotion();
+  const scene = sceneOfSlot(slot);
   return useDerivedValue(() => {
+    if (drawnScene.get() !== scene) return 0;
     const { pads, clock } = lights.get();
     const light = pads[slot];
     if (!clock || light?.state !== 'playing' || light.loopMs === 0) return 0;

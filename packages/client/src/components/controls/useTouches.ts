@@ -11,7 +11,7 @@ import {
   useManualGesture
 } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 const LONG_PRESS_MS = 600;
 
@@ -41,13 +41,13 @@ function loneTouch(): number | null {
   return fingerTags.get().length === 1 ? landings.get() : null;
 }
 
-function awaitHold(onHold: () => void): void {
-  'worklet';
-  const touch = loneTouch();
-  if (touch === null) return;
-  setTimeout(() => {
+/** Timed on the JavaScript thread: the UI thread's timers poll on every frame. */
+function holdTimer(onHold: () => void): (touch: number) => void {
+  const check = (touch: number): void => {
+    'worklet';
     if (loneTouch() === touch) onHold();
-  }, LONG_PRESS_MS);
+  };
+  return (touch) => setTimeout(() => scheduleOnUI(check, touch), LONG_PRESS_MS);
 }
 
 function countFingers(tag: number, count: number): void {
@@ -68,6 +68,7 @@ function useEffectsBeforePaint(): void {
 export function useTouches(handlers: TouchHandlers): ManualGesture {
   const config = useMemo(() => {
     const { onDown, onMove, onHold, onUp } = handlers;
+    const startHold = onHold && holdTimer(onHold);
     return {
       onTouchesDown: (event: GestureTouchEvent): void => {
         'worklet';
@@ -75,7 +76,8 @@ export function useTouches(handlers: TouchHandlers): ManualGesture {
         for (const touch of event.changedTouches) onDown(touch);
         countFingers(event.handlerTag, event.numberOfTouches);
         landings.set(landings.get() + 1);
-        if (onHold) awaitHold(onHold);
+        const touch = loneTouch();
+        if (startHold && touch !== null) scheduleOnRN(startHold, touch);
       },
       onTouchesMove: (event: GestureTouchEvent): void => {
         'worklet';
