@@ -13,7 +13,7 @@ import type { Store } from '../store/store';
 import type { Db } from '../store/tables';
 
 export const WEEK_MS = 7 * 24 * 3_600_000;
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
 /** Past every post, in every order. */
 const START = {

@@ -1,5 +1,5 @@
 /** The community's routes. Guests may read; everything else needs an account. */
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import {
   feedQuerySchema,
   MAX_UPLOAD_AUDIO_BYTES,
@@ -17,7 +17,8 @@ import { idIn, parseInput, Refusal } from '../http/refusal';
 import type { ServerOptions } from '../options';
 import { sweepFiles } from '../store/files';
 import type { Store } from '../store/store';
-import { readFeed } from './feed';
+import type { FeedRequest } from './feed';
+import { feedJson } from './feedJson';
 import { setLike } from './likes';
 import { lockPost } from './lock';
 import { publishTake } from './publish';
@@ -58,17 +59,22 @@ export function postRoutes(
   app: FastifyInstance,
   { store }: ServerOptions
 ): void {
-  app.get('/feed', async (request) => {
+  async function sendFeed(reply: FastifyReply, feed: FeedRequest) {
+    const json = await feedJson(store, feed);
+    return reply.type('application/json; charset=utf-8').send(json);
+  }
+
+  app.get('/feed', async (request, reply) => {
     const { tab, page } = parseInput(feedQuerySchema, request.query);
     const viewer = await viewerId(store, request);
-    return readFeed(store, { list: tab, page, viewer });
+    return sendFeed(reply, { list: tab, page, viewer });
   });
 
-  app.get('/users/:id/posts', async (request) => {
+  app.get('/users/:id/posts', async (request, reply) => {
     const { page } = parseInput(pageQuerySchema, request.query);
     const viewer = await viewerId(store, request);
     const authorId = idIn(request);
-    return readFeed(store, { list: 'author', page, viewer, authorId });
+    return sendFeed(reply, { list: 'author', page, viewer, authorId });
   });
 
   app.post('/recordings', (request) => upload(store, request));
