@@ -7,6 +7,6 @@ export {
   refreshPosts,
   usePosts
 } from './lists';
-export { refreshProfile, useBlockedUsers, useProfile } from './profiles';
+export { refreshProfile, useBlockedUsers, useUserProfile } from './profiles';
 export { useViewerId, viewerIdNow } from './viewer';
 export { watchViewer } from './watchViewer';

@@ -75,10 +75,10 @@ export function refreshPosts(): void {
 }
 
 /** Takes posts out of every list at once, the stored ones included. */
-export function dropPosts(isGone: (post: Post) => boolean): void {
+export function dropPosts(shouldDrop: (post: Post) => boolean): void {
   const without = (page: PostPage): PostPage => ({
     ...page,
-    posts: page.posts.filter((post) => !isGone(post))
+    posts: page.posts.filter((post) => !shouldDrop(post))
   });
   queryClient.setQueriesData<Pages>(
     { queryKey: LISTS_KEY },

@@ -8,7 +8,7 @@ import { COMMUNITY_KEY, useViewerId } from './viewer';
 
 const profileKey = (userId: string) => [COMMUNITY_KEY, 'profile', userId];
 
-export function useProfile(userId: string): UseQueryResult<Profile> {
+export function useUserProfile(userId: string): UseQueryResult<Profile> {
   return useQuery({
     queryKey: [...profileKey(userId), useViewerId()],
     queryFn: ({ signal }) =>

@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import type { User } from 'shared';
 
 import { Fill, Row, Text } from '../../components';
-import { useProfile } from '../../data/posts';
+import { useUserProfile } from '../../data/posts';
 import { SPACE } from '../../theme';
 import { Avatar } from '../Community/Avatar';
 
 export function Identity({ id, handle, avatarUrl }: User): ReactElement {
   const { t } = useTranslation();
-  const totals = useProfile(id).data;
+  const totals = useUserProfile(id).data;
   return (
     <Row style={styles.identity}>
       <Avatar testID='profile-avatar' url={avatarUrl} size={72} />

@@ -5,7 +5,7 @@ import type { User } from 'shared';
 
 import { requireSignIn, useAccount } from '../../auth';
 import { Button, EmptyState, Loading, Page } from '../../components';
-import { isNotFound, useProfile } from '../../data/posts';
+import { isNotFound, useUserProfile } from '../../data/posts';
 import { useIsOnline } from '../../lib/connection';
 import type { ScreenProps } from '../../navigation/routes';
 import { unblock } from '../Community/postActions';
@@ -30,7 +30,7 @@ function OwnProfile(account: User): ReactElement {
 
 function OtherProfile({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
-  const { data: profile, error, isPending, refetch } = useProfile(userId);
+  const { data: profile, error, isPending, refetch } = useUserProfile(userId);
   const isOnline = useIsOnline();
   if (isPending) return <Loading />;
   if (isNotFound(error)) {
