@@ -37,9 +37,7 @@ export function usePadTouches(
         fingers.set(landFinger(fingers.get(), idOf(id), pad, at));
       },
       onHold: () => {
-        'worklet';
-        if (fingers.get().some(({ isStill }) => isStill))
-          scheduleOnRN(hold, pad);
+        if (fingers.get().some(({ isStill }) => isStill)) hold(pad);
       },
       onMove: ({ id, x, y }) => {
         'worklet';

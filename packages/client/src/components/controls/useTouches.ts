@@ -10,10 +10,9 @@ import {
   type ManualGesture,
   useManualGesture
 } from 'react-native-gesture-handler';
-import { makeMutable } from 'react-native-reanimated';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN } from 'react-native-worklets';
 
-const LONG_PRESS_MS = 600;
+import { noteLanding, noteLift } from './longPress';
 
 /** In the control's own coordinates. The id is unique only within that control. */
 export interface Touch {
@@ -26,34 +25,9 @@ export interface Touch {
 export interface TouchHandlers {
   onDown: (touch: Touch) => void;
   onMove?: (touch: Touch) => void;
-  /** A finger has stayed for a long-press, with no other on any control in that time. */
-  onHold?: () => void;
   onUp: (touch: Touch, isCancelled: boolean) => void;
-}
-
-/** Across all controls: a gesture's tag for each finger down, and a count of landings. */
-const fingerTags = makeMutable<number[]>([]);
-const landings = makeMutable(0);
-
-/** Names the only finger on any control; null if there are more, or none. */
-function loneTouch(): number | null {
-  'worklet';
-  return fingerTags.get().length === 1 ? landings.get() : null;
-}
-
-/** Timed on the JavaScript thread: the UI thread's timers poll on every frame. */
-function holdTimer(onHold: () => void): (touch: number) => void {
-  const check = (touch: number): void => {
-    'worklet';
-    if (loneTouch() === touch) onHold();
-  };
-  return (touch) => setTimeout(() => scheduleOnUI(check, touch), LONG_PRESS_MS);
-}
-
-function countFingers(tag: number, count: number): void {
-  'worklet';
-  const others = fingerTags.get().filter((other) => other !== tag);
-  fingerTags.set(others.concat(new Array<number>(count).fill(tag)));
+  /** A long-press. This one is no worklet, and runs on the JavaScript thread. */
+  onHold?: () => void;
 }
 
 /**
@@ -68,16 +42,14 @@ function useEffectsBeforePaint(): void {
 export function useTouches(handlers: TouchHandlers): ManualGesture {
   const config = useMemo(() => {
     const { onDown, onMove, onHold, onUp } = handlers;
-    const startHold = onHold && holdTimer(onHold);
+    const noteDown = (tag: number, fingers: number): void =>
+      noteLanding(tag, fingers, onHold);
     return {
       onTouchesDown: (event: GestureTouchEvent): void => {
         'worklet';
         // First, since a sound waits for it.
         for (const touch of event.changedTouches) onDown(touch);
-        countFingers(event.handlerTag, event.numberOfTouches);
-        landings.set(landings.get() + 1);
-        const touch = loneTouch();
-        if (startHold && touch !== null) scheduleOnRN(startHold, touch);
+        scheduleOnRN(noteDown, event.handlerTag, event.numberOfTouches);
       },
       onTouchesMove: (event: GestureTouchEvent): void => {
         'worklet';
@@ -85,7 +57,7 @@ export function useTouches(handlers: TouchHandlers): ManualGesture {
       },
       onTouchesUp: (event: GestureTouchEvent): void => {
         'worklet';
-        countFingers(event.handlerTag, event.numberOfTouches);
+        scheduleOnRN(noteLift, event.handlerTag, event.numberOfTouches);
         for (const touch of event.changedTouches) onUp(touch, false);
         // A manual gesture never ends by itself.
         if (event.numberOfTouches === 0) {
@@ -94,7 +66,7 @@ export function useTouches(handlers: TouchHandlers): ManualGesture {
       },
       onTouchesCancel: (event: GestureTouchEvent): void => {
         'worklet';
-        countFingers(event.handlerTag, 0);
+        scheduleOnRN(noteLift, event.handlerTag, 0);
         for (const touch of event.changedTouches) onUp(touch, true);
       }
     };
@@ -104,9 +76,6 @@ export function useTouches(handlers: TouchHandlers): ManualGesture {
   const { handlerTag } = gesture;
   useEffectsBeforePaint();
   // A control that goes away under a finger never hears it lift.
-  useEffect(
-    () => () => scheduleOnUI(countFingers, handlerTag, 0),
-    [handlerTag]
-  );
+  useEffect(() => () => noteLift(handlerTag, 0), [handlerTag]);
   return gesture;
 }
