@@ -39,8 +39,13 @@ function fillPads(contents: Contents, oneShotS: number, loopVolume: number) {
   contents[MANIFEST_FILE] = Buffer.from(JSON.stringify(manifest));
 }
 
-export function tonePack({ oneShotS = 0.25, loopVolume = 50 } = {}) {
+export function tonePack({
+  oneShotS = 0.25,
+  loopVolume = 50,
+  ...listing
+} = {}) {
   return fixturePack('Test Tones', {
+    ...listing,
     spoil: (contents) => fillPads(contents, oneShotS, loopVolume)
   });
 }
