@@ -1,6 +1,7 @@
 /** Archives that arrive whole, with the listed size and hash, and still must be refused. */
 import { MANIFEST_FILE, MAX_UNPACKED_BYTES } from 'shared';
 
+import { toneFlac } from './flac';
 import type { Contents } from '.';
 
 function editManifest(contents: Contents, changes: object) {
@@ -21,7 +22,12 @@ export const SPOILT_ARCHIVES: [
   [
     'a cut-off sample',
     DAMAGED,
-    (all) => (all['b.flac'] = all['b.flac'].subarray(0, 12_000))
+    (all) => (all['b.flac'] = all['b.flac'].subarray(0, -1000))
+  ],
+  [
+    'a sample shorter than stated',
+    DAMAGED,
+    (all) => (all['b.flac'] = toneFlac(880, 4800))
   ],
   [
     'a sample that is not audio',

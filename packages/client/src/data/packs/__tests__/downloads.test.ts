@@ -1,4 +1,4 @@
-import { fixturePack } from '../../../../../../tools/fixturePacks';
+import { fixturePack, toneFrames } from '../../../../../../tools/fixturePacks';
 import { SPOILT_ARCHIVES } from '../../../../../../tools/fixturePacks/spoilt';
 import { disk, DOCUMENTS } from '../../../testing/disk';
 import { filesOnDisk, launch, newPhone, serve } from './phone';
@@ -36,7 +36,9 @@ async function expectToPlay({ pack }) {
   const source = await app.loadPreset(pack.id, pack.presetIds[0]);
   expect(source.edition.archiveSha256).toBe(pack.archiveSha256);
   for (const file of Object.keys(source.samples)) {
-    expect((await source.readSample(file)).byteLength).toBeGreaterThan(19_200);
+    expect(toneFrames(new Uint8Array(await source.readSample(file)))).toBe(
+      9600
+    );
   }
 }
 
