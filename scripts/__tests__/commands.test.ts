@@ -139,6 +139,15 @@ it("resumes an interrupted start, a week apart, and leaves an editor's changes a
   expect(new Set(launches).size).toBe(1);
 });
 
+it('serves every built-in pack in under 10 MB a preset', async () => {
+  const { get } = await started();
+  await until(async () => (await get(ALL_PACKS)).length === RECIPES.length);
+  const heavy = (await get(ALL_PACKS)).filter(
+    ({ sizeBytes, presetIds }) => !(sizeBytes / presetIds.length < 10e6)
+  );
+  expect(heavy).toEqual([]);
+});
+
 it('serves demo posts from memory, and stops when npm is killed', async () => {
   const { child, ended, get, url } = await started(
     run('npm', ['run', 'backend:memory'])
