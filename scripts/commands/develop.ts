@@ -26,6 +26,12 @@ async function bench(names: string[]): Promise<void> {
   await run([...tool('tsx'), 'bench/run.ts', ...names]);
 }
 
+async function filmTutorials(): Promise<void> {
+  await requirePackages(['chromium', 'ffmpeg']);
+  await buildPreview();
+  await run([...tool('tsx'), 'tools/tutorial-videos/main.ts']);
+}
+
 export function addDeveloperCommands(program: Command): void {
   program
     .command('test')
@@ -40,6 +46,10 @@ export function addDeveloperCommands(program: Command): void {
     .command('bench [names...]')
     .description('run every benchmark, or those named')
     .action(bench);
+  program
+    .command('tutorial:film')
+    .description('film the built-in video tutorials again from the preview')
+    .action(filmTutorials);
   program
     .command('package')
     .description(
