@@ -1,18 +1,12 @@
-export {
-  listPacks,
-  type PackEntry,
-  publishPack,
-  withdrawPack
-} from './catalogue/packs';
+export { listPacks, publishPack, withdrawPack } from './catalogue/packs';
 export {
   listTutorials,
   publishTutorial,
-  type TutorialBundle,
   withdrawTutorial
 } from './catalogue/tutorials';
 export type { ServerOptions } from './options';
 export { seedDemoPosts } from './posts/demo';
-export { listReports, type ReportedPost } from './posts/reports';
+export { listReports } from './posts/reports';
 export { removePost } from './posts/removal';
 export { buildServer } from './server';
 export { readSettings, type Settings } from './settings';

@@ -1,9 +1,11 @@
 /** The stages of `npm test`, quickest first. All of them run, so one run shows every failure. */
 import { availableParallelism } from 'node:os';
+import { RECIPES } from 'studio';
 
 import { run } from '../lib/child';
 import { messageOf } from '../lib/output';
 import { buildPreview } from './preview';
+import { sideBySide } from './sideBySide';
 import { requirePackages, type SystemPackage } from './systemPackages';
 import { tool } from './tool';
 
@@ -12,6 +14,12 @@ const TYPE_PROJECTS = [
   'packages/client',
   'packages/client/tsconfig.web.json'
 ];
+/** Twins give each platform its own import graph. Node's code is checked with the first. */
+const CYCLE_FOLDERS = {
+  android: ['backend', 'bench', 'e2e', 'packages', 'scripts', 'tools'],
+  ios: ['packages/client'],
+  web: ['packages/client']
+};
 
 interface Stage {
   needs?: SystemPackage[];
@@ -23,29 +31,50 @@ const playwright = (args: string[]): Promise<void> =>
 
 export async function runBrowserTests(args: string[] = []): Promise<void> {
   await buildPreview();
-  await playwright(args);
+  await playwright([
+    '--reporter=list,./e2e/support/acceptanceReporter.ts',
+    ...args
+  ]);
+}
+
+async function runUnitTests(): Promise<void> {
+  // Several test files need every pack, and would each render it at the same time.
+  await sideBySide(
+    RECIPES.map(({ id }) => ({
+      command: [
+        ...tool('tsx'),
+        'packages/studio/src/measure/cli.ts',
+        '--render-only',
+        id
+      ]
+    }))
+  );
+  // Jest would leave a core idle, which on two cores doubles the wait.
+  await run([...tool('jest'), `--maxWorkers=${availableParallelism()}`]);
 }
 
 const STAGES: Record<string, Stage> = {
   lint: {
-    async check() {
-      await run([...tool('prettier'), '--check', '.']);
-      await run([...tool('eslint'), '.']);
-    }
+    check: () =>
+      sideBySide([
+        { command: [...tool('eslint'), '.'] },
+        { command: [...tool('prettier'), '--check', '.'] },
+        { command: tool('knip') },
+        ...Object.entries(CYCLE_FOLDERS).map(([PLATFORM, folders]) => ({
+          command: [...tool('dependency-cruiser', 'depcruise'), ...folders],
+          env: { PLATFORM }
+        }))
+      ])
   },
   types: {
-    async check() {
-      for (const project of TYPE_PROJECTS) {
-        await run([...tool('typescript', 'tsc'), '-p', project]);
-      }
-    }
-  },
-  unit: {
-    needs: ['ffmpeg', 'postgresql'],
-    // Jest would leave a core idle, which on two cores doubles the wait.
     check: () =>
-      run([...tool('jest'), `--maxWorkers=${availableParallelism()}`])
+      sideBySide(
+        TYPE_PROJECTS.map((project) => ({
+          command: [...tool('typescript', 'tsc'), '-p', project]
+        }))
+      )
   },
+  unit: { needs: ['ffmpeg', 'postgresql'], check: runUnitTests },
   sound: {
     needs: ['chromium', 'cmake', 'g++', 'make'],
     check: () => playwright(['--config', 'tools/sound-tests'])

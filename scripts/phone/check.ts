@@ -26,8 +26,12 @@ async function faultsOf(check: Check): Promise<string[]> {
 }
 
 async function main(): Promise<void> {
-  for (const [title, check] of Object.entries(CHECKS)) {
-    const faults = new Set(await faultsOf(check));
+  // Side by side, since much of each is a wait for one single-threaded program.
+  const running = Object.entries(CHECKS).map(
+    ([title, check]) => [title, faultsOf(check)] as const
+  );
+  for (const [title, result] of running) {
+    const faults = new Set(await result);
     console.log(`${faults.size === 0 ? 'ok  ' : 'FAIL'} ${title}`);
     for (const fault of faults) console.log(`     ${fault}`);
     if (faults.size > 0) process.exitCode = 1;

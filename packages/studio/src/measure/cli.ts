@@ -1,7 +1,7 @@
 /**
  * Renders recipes and lists the gates that their pads miss:
  *
- *     npx tsx packages/studio/src/measure/cli.ts [--json] [ID...]
+ *     npx tsx packages/studio/src/measure/cli.ts [--json | --render-only] [ID...]
  */
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -25,7 +25,7 @@ function print({ id, playingPeaks, pads }: PresetReport, folder: string): void {
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { json: { type: 'boolean' } },
+    options: { json: { type: 'boolean' }, 'render-only': { type: 'boolean' } },
     allowPositionals: true
   });
   const named = positionals.map((id) => {
@@ -35,6 +35,7 @@ async function main(): Promise<void> {
   });
   for (const recipe of named.length ? named : RECIPES) {
     const folder = await renderRecipe(recipe, CACHE_DIR);
+    if (values['render-only']) continue;
     for (const report of inspectPack(recipe, folder)) {
       if (values.json) console.log(JSON.stringify(report));
       else print(report, folder);
