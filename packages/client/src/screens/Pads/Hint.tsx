@@ -2,29 +2,22 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 
 import { Icon } from '../../components';
 import { StageText } from '../../components/controls/StageText';
 import { StageButton } from '../../components/StageButton';
-import { storedValue } from '../../data/keyValue';
 import { reportError } from '../../lib/crashReports';
 import { SPACE, useTheme } from '../../theme';
-
-const seen = storedValue({
-  key: 'pads-hint-seen',
-  version: 1,
-  schema: z.boolean()
-});
+import { hintSeen } from './hintSeen';
 
 export function Hint(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isShown, setIsShown] = useState(() => !seen.read());
+  const [isShown, setIsShown] = useState(() => !hintSeen.read());
 
   useEffect(() => {
     try {
-      if (isShown) seen.write(true);
+      if (isShown) hintSeen.write(true);
     } catch (error) {
       reportError(error);
     }
