@@ -96,17 +96,27 @@ test('a take is handed over every second, and ends by itself at its limit', asyn
   expect(value.timers).toBe(0);
 });
 
-test('rendering waits while the pads play', async ({ play }) => {
-  const pads = { 0: { wave: pulses(BEAT), isLoop: true } };
+test('rendering waits while a loop plays, and through the rests between hits', async ({
+  play
+}) => {
+  const pads = {
+    0: { wave: pulses(BEAT), isLoop: true },
+    1: { wave: pulses(480) }
+  };
   const { value } = await play(
-    { seconds: 2, pads },
+    { seconds: 9, pads },
     async ({ sound, source, pads, clock }) => {
       const take = await sound.loadTake(source, { commands: [], frames: 4800 });
       pads.hit(0);
       const chunk = take.renderChunk(0);
-      await clock.wait(1000);
-      const whilePlaying = clock.offlineContexts;
+      await clock.wait(3000);
       pads.stopAll();
+      for (let hit = 0; hit < 3; hit++) {
+        await clock.wait(1000);
+        pads.hit(1);
+      }
+      const whilePlaying = clock.offlineContexts;
+      await clock.wait(2500);
       return [whilePlaying, (await chunk).left.length];
     }
   );

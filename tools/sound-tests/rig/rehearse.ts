@@ -78,6 +78,8 @@ function record(pads: Instrument, startFrame: number, maxFrames = Infinity) {
 
 async function render(sound: Sound, source: PresetSource, log: TakeLog) {
   const take = await sound.loadTake(source, log);
+  // Rendering would wait for the player's next hit.
+  sound.instrument()?.close();
   const [left, right] = [0, 1].map(() => new Float32Array(log.frames));
   const borders: number[] = [];
   for (let frame = 0; frame < log.frames;) {

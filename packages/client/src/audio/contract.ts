@@ -143,7 +143,7 @@ export interface LoadedTake {
   createPlayer(onPlaying: (isPlaying: boolean) => void): TakePlayer;
   /**
    * Renders a few seconds from `fromFrame`: 0, or where any earlier chunk ended,
-   * in an earlier launch too. Waits while the open preset sounds. Call it until
+   * in an earlier launch too. Waits while the open preset is played. Call it until
    * a chunk ends at the take's `frames`.
    */
   renderChunk(fromFrame: number): Promise<RenderedChunk>;

@@ -22,19 +22,10 @@ import { LiveInstrument } from './live/LiveInstrument';
 import { Output } from './Output';
 import type { AudioPlatform } from './platform';
 import { decode, loadSamples, padsBySlot } from './samples';
-import { renderChunk } from './take/renderChunk';
+import { chunkRenderer } from './take/chunkRenderer';
 import { ReplayPlayer } from './take/ReplayPlayer';
 
-function untilQuiet(instrument: Instrument | null): Promise<void> {
-  return new Promise((resolve) => {
-    if (!instrument?.lights().isSounding) return resolve();
-    const unsubscribe = instrument.on('lights', ({ isSounding }) => {
-      if (isSounding) return;
-      unsubscribe();
-      resolve();
-    });
-  });
-}
+const REST_CHECK_MS = 250;
 
 export function createSound(platform: AudioPlatform): Sound {
   const output = new Output(platform);
@@ -110,6 +101,7 @@ export function createSound(platform: AudioPlatform): Sound {
         : await loadSamples(platform, source);
     const lengths = samples.map((sample) => sample.length);
     const replay = indexReplay(commands, lengths, frames);
+    const render = chunkRenderer(platform, samples, replay);
     return {
       channels(slot) {
         const sample = samples[slot];
@@ -120,8 +112,10 @@ export function createSound(platform: AudioPlatform): Sound {
       },
       createPlayer: (onPlaying) => createPlayer(samples, replay, onPlaying),
       async renderChunk(fromFrame) {
-        await untilQuiet(instrument());
-        return renderChunk(platform, samples, replay, fromFrame);
+        while (instrument()?.isBeingPlayed) {
+          await new Promise<void>((go) => platform.setTimer(go, REST_CHECK_MS));
+        }
+        return render(fromFrame);
       }
     };
   }

@@ -62,6 +62,11 @@ function bordersOf({ spans, tape, frames }: Replay, fromFrame: number) {
   };
 }
 
+/** Where the next chunk begins. */
+export function chunkEnd(replay: Replay, fromFrame: number): number {
+  return bordersOf(replay, fromFrame).toFrame;
+}
+
 export function chunkFrom(replay: Replay, fromFrame: number): Chunk {
   const { runUpFrame, toFrame } = bordersOf(replay, fromFrame);
   const zeroFrame = runUpFrame - BLOCK_FRAMES;

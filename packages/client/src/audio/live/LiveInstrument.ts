@@ -26,6 +26,9 @@ import type { Output } from '../Output';
 import { TakeRecorder } from '../take/TakeRecorder';
 import { Conductor } from './Conductor';
 
+/** A silence shorter than this is a rest between two hits. */
+const LONGEST_REST_MS = 2000;
+
 type Listeners = {
   [Name in keyof InstrumentEvents]: Set<
     (value: InstrumentEvents[Name]) => void
@@ -42,6 +45,7 @@ export class LiveInstrument implements Instrument {
   };
   private currentStatus: InstrumentStatus = 'ready';
   private shownVersion: string;
+  private shownAtMs = -Infinity;
   private recorder: TakeRecorder | null = null;
 
   constructor(
@@ -64,6 +68,13 @@ export class LiveInstrument implements Instrument {
 
   get samples(): readonly AudioBuffer[] {
     return this.conductor.samples;
+  }
+
+  /** Heavy work now could hold up a hit. */
+  get isBeingPlayed(): boolean {
+    // The wall clock may have been set back.
+    const sinceMs = Math.abs(this.nowMs() - this.shownAtMs);
+    return sinceMs < LONGEST_REST_MS || this.lights().isSounding;
   }
 
   status = (): InstrumentStatus => this.currentStatus;
@@ -144,7 +155,8 @@ export class LiveInstrument implements Instrument {
     const version = lightsVersion(state, frame);
     if (version === this.shownVersion) return;
     this.shownVersion = version;
-    this.emit('lights', lightsAt(state, frame, this.nowMs()));
+    this.shownAtMs = this.nowMs();
+    this.emit('lights', lightsAt(state, frame, this.shownAtMs));
   }
 
   private handleSettled(): void {
