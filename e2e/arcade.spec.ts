@@ -72,7 +72,7 @@ test('mashing every pad on the beat earns no star', async ({ page }) => {
     [0, 1, 2, 3, 4, 5].map((pad) => ({ ...note, pad }))
   );
   await openLevel(page, 'level-1');
-  await playChart(page, mashed);
+  await playChart(page, mashed, { lateMs: 50 });
   await expectResult(page, 16, 0);
   await page.getByTestId('level-to-arcade').click();
   await expectCoins(page, 0);

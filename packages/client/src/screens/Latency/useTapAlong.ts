@@ -13,7 +13,8 @@ export interface TapAlong {
   phase: Phase;
   tapCount: number;
   start: () => void;
-  tap: () => void;
+  /** `atMs` is `Date.now()` as the finger landed, which is what a pad is judged by too. */
+  tap: (atMs: number) => void;
   stop: () => void;
   reset: () => void;
 }
@@ -51,11 +52,11 @@ export function useTapAlong(): TapAlong {
       );
       attempt.current = { click, tapsMs: [] };
     },
-    tap() {
-      const atMs = attempt.current?.click.positionMs() ?? null;
-      if (!attempt.current || atMs === null) return;
+    tap(atMs) {
+      const nowMs = attempt.current?.click.positionMs() ?? null;
+      if (!attempt.current || nowMs === null) return;
       const { tapsMs } = attempt.current;
-      setTapCount(tapsMs.push(atMs));
+      setTapCount(tapsMs.push(nowMs - (Date.now() - atMs)));
       if (tapsMs.length < LATENCY_TAPS) return;
       const offsetMs = findOffsetMs(tapsMs);
       if (offsetMs === null) end('unsteady');

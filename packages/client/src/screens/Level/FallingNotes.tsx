@@ -1,18 +1,20 @@
 /** The notes, on one Skia canvas. It draws only while the run's time moves. */
 import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
 import { sceneChanges } from 'logic';
-import { type ReactElement, useEffect, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  useAnimatedReaction,
-  useDerivedValue,
-  useSharedValue
-} from 'react-native-reanimated';
+import { type ReactElement, useMemo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 
 import { padColors } from '../../components/PadGrid';
 import type { Run } from '../../components/Run';
 import { drawNotes, type Sheet } from './drawNotes';
 import type { Field } from './lanes';
+
+/**
+ * A browser never collects Skia's objects, so each frame frees the one before.
+ * A phone does, and its JavaScript thread may still be reading that picture.
+ */
+const FREES_PICTURES = Platform.OS === 'web';
 
 export interface FallingNotesProps {
   run: Run;
@@ -28,19 +30,13 @@ export function FallingNotes({ run, field }: FallingNotesProps): ReactElement {
     return { chart, changes: sceneChanges(chart), field, colors };
   }, [board, piece, field]);
 
-  const scene = useSharedValue(board.scene());
-  useEffect(
-    () => board.sceneStore.subscribe((shown) => scene.set(shown)),
-    [board, scene]
-  );
-
-  // A browser never collects Skia's objects, so each frame frees the one before.
+  const { drawnScene } = board;
   const picture = useDerivedValue(() => {
     const recorder = Skia.PictureRecorder();
     drawNotes(recorder.beginRecording(), sheet, {
       nowMs: timeMs.get(),
       hitAtMs: hitAtMs.get(),
-      scene: scene.get()
+      scene: drawnScene.get()
     });
     const drawn = recorder.finishRecordingAsPicture();
     recorder.dispose();
@@ -49,7 +45,7 @@ export function FallingNotes({ run, field }: FallingNotesProps): ReactElement {
   useAnimatedReaction(
     () => picture.get(),
     (drawn, before) => {
-      if (before !== drawn) before?.dispose();
+      if (FREES_PICTURES && before !== drawn) before?.dispose();
     }
   );
 
