@@ -97,8 +97,12 @@ export function TopBar({ board, tuning, columns }: TopBarProps): ReactElement {
           testID='stop-all'
           label={t('pads.stopAll')}
           shortcut={SHORTCUTS.stopAll}
-          onPress={() => instrument.stopAll()}>
-          <Icon name='stop' isFilled />
+          onPress={() => instrument.stopAll()}
+          style={styles.stopAll}>
+          <Icon name='stop' size={16} isFilled />
+          <StageText variant='caption' maxFontSizeMultiplier={1.1}>
+            {t('pads.stopAll')}
+          </StageText>
         </StageButton>
       </Row>
     </View>
@@ -107,6 +111,7 @@ export function TopBar({ board, tuning, columns }: TopBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { gap: SPACE.sm },
+  stopAll: { paddingHorizontal: SPACE.sm },
   back: {
     marginLeft: -SPACE.md,
     marginRight: -SPACE.md,
