@@ -1,6 +1,6 @@
-export { type Columns, gridColumns, padRect } from './geometry';
+export { type Columns, gridColumns } from './geometry';
 export { PAD_INSET } from './PadButton';
 export { padColors } from './padColors';
 export { PadGrid } from './PadGrid';
 export { SceneButtons } from './SceneButtons';
-export { type Board, useBoard, useScene } from './useBoard';
+export { type Board, useBoard } from './useBoard';

@@ -111,7 +111,7 @@ export function TopBar({ board, tuning, columns }: TopBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { gap: SPACE.sm },
-  stopAll: { paddingHorizontal: SPACE.sm },
+  stopAll: { paddingHorizontal: SPACE.md },
   back: {
     marginLeft: -SPACE.md,
     marginRight: -SPACE.md,
