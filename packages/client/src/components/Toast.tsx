@@ -96,5 +96,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     pointerEvents: 'box-none'
   },
-  message: { flex: 1, paddingVertical: SPACE.lg, pointerEvents: 'none' }
+  message: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: SPACE.lg,
+    pointerEvents: 'none'
+  }
 });
