@@ -80,7 +80,7 @@ export async function feedJson(
 ): Promise<string> {
   const crowd = await joinCrowd(
     store,
-    [feed.list, feed.authorId, feed.page].join()
+    JSON.stringify([feed.list, feed.authorId, feed.page])
   );
   if (crowd.size > 1) {
     const { posts, texts, nextPage } = await (crowd.page ??= readAsGuest(
