@@ -12,9 +12,8 @@ import {
   shown,
   test
 } from './community/test';
-import { pull } from './library/steps';
 import { Ears, envelope } from './pads/Ears';
-import { download, goBack } from './support';
+import { download, goBack, pull } from './support';
 
 const player = (page) => page.locator('video');
 

@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { expectCards, pull } from './library/steps';
-import { download, goBack, LISTED, openLibrary, test } from './support';
+import {
+  download,
+  expectCards,
+  goBack,
+  LISTED,
+  openLibrary,
+  pull,
+  test
+} from './support';
 
 test.beforeEach(async ({ page, catalogue }) => {
   await openLibrary(page, catalogue.url);

@@ -2,8 +2,16 @@ import { expect } from '@playwright/test';
 import { GENRES } from 'shared';
 
 import { daysAgo, fixturePack, manyListings } from '../tools/fixturePacks';
-import { cardIds, expectCards, pull } from './library/steps';
-import { download, goBack, LISTED, openLibrary, test } from './support';
+import {
+  cardIds,
+  download,
+  expectCards,
+  goBack,
+  LISTED,
+  openLibrary,
+  pull,
+  test
+} from './support';
 
 test.beforeEach(({ page, catalogue }) => openLibrary(page, catalogue.url));
 

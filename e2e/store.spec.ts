@@ -1,8 +1,7 @@
 /** The Store and the ad, as a player meets them. */
 import { expect } from '@playwright/test';
 
-import { expectCards } from './library/steps';
-import { goBack, LISTED, openLibrary, test } from './support';
+import { expectCards, goBack, LISTED, openLibrary, test } from './support';
 import {
   checkOut,
   expectCoins,

@@ -1,4 +1,6 @@
 export { startCatalogue } from './catalogue';
 export { launchChromium, PHONE } from './chromium';
-export { download, goBack, openLibrary, storedPaths } from './steps';
+export { cardIds, expectCards, pull } from './lists';
+export { download, goBack, openLibrary } from './steps';
+export { storedPaths, storeFile } from './storage';
 export { LISTED, test } from './test';

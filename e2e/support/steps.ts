@@ -27,19 +27,3 @@ export async function download(page: Page, id: string) {
   await page.getByTestId('pack-download').click();
   await expect(page.getByTestId('pack-open')).toBeVisible();
 }
-
-/** The paths in the browser's file store. */
-export function storedPaths(page: Page): Promise<string[]> {
-  return page.evaluate(async () => {
-    const settled = (request) =>
-      new Promise(
-        (resolve) => (request.onsuccess = () => resolve(request.result))
-      );
-    const db = await settled(indexedDB.open('files'));
-    const keys = await settled(
-      db.transaction('parts').objectStore('parts').getAllKeys()
-    );
-    db.close();
-    return keys.map(([path]) => path);
-  });
-}

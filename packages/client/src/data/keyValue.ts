@@ -25,7 +25,6 @@ export interface StoredValue<Value> {
 /** One key per entry, so that a damaged entry takes no other with it. */
 export interface StoredCollection<Value> {
   at: (id: string) => StoredValue<Value>;
-  ids: () => string[];
   readAll: () => Value[];
 }
 
@@ -55,8 +54,12 @@ export function storedValue<Value>(
       } catch {
         // Unreadable, like a version that this release does not know.
       }
-      if (isCache) area().remove(key);
-      else area().set(`unreadable:${key}`, text);
+      try {
+        if (isCache) area().remove(key);
+        else area().set(`unreadable:${key}`, text);
+      } catch {
+        // A full disk must not turn a read into a crash. The entry is still there.
+      }
       return undefined;
     },
     write: (data) => area().set(key, JSON.stringify({ v: version, data })),
@@ -68,19 +71,15 @@ export function storedCollection<Value>(
   format: StoredFormat<Value>
 ): StoredCollection<Value> {
   const prefix = `${format.key}/`;
-  const at = (id: string): StoredValue<Value> =>
-    storedValue({ ...format, key: prefix + encodeURIComponent(id) });
-  const ids = (): string[] =>
-    mainArea()
-      .getAllKeys()
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => decodeURIComponent(key.slice(prefix.length)));
+  const entry = (key: string): StoredValue<Value> =>
+    storedValue({ ...format, key });
   return {
-    at,
-    ids,
+    at: (id) => entry(prefix + encodeURIComponent(id)),
     readAll: () =>
-      ids()
-        .map((id) => at(id).read())
+      mainArea()
+        .getAllKeys()
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => entry(key).read())
         .filter((value) => value !== undefined)
   };
 }

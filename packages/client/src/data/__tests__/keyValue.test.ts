@@ -26,6 +26,14 @@ it.each([
   expect(mainArea().getString('unreadable:volume')).toBe(text);
 });
 
+it('reads a damaged value as absent on a full disk too', () => {
+  const set = () => {
+    throw new Error('disk full');
+  };
+  const full = () => ({ getString: () => 'not json', set });
+  expect(storedValue(format, full).read()).toBeUndefined();
+});
+
 it('drops a damaged cache', () => {
   mainArea().set('volume', 'not json');
   expect(storedValue({ ...format, isCache: true }).read()).toBeUndefined();
@@ -36,6 +44,7 @@ it('keeps the other entries of a collection when one is damaged', () => {
   const volumes = storedCollection(format);
   volumes.at('kick').write(0);
   mainArea().set('volume/clap', '\u0000');
+  mainArea().set('volume/%', '');
   volumes.at('hat').write(30);
   expect(volumes.readAll()).toEqual([0, 30]);
 });
@@ -46,7 +55,7 @@ it('takes any text as an id', () => {
       mainArea().clearAll();
       const volumes = storedCollection(format);
       volumes.at(id).write(5);
-      expect(volumes.ids()).toEqual([id]);
+      expect([volumes.at(id).read(), volumes.readAll()]).toEqual([5, [5]]);
     })
   );
 });

@@ -1,4 +1,4 @@
-/** The steps that Library's tests share. */
+/** Reading Library's grid, and pulling any list to refresh it. */
 import { expect, type Page } from '@playwright/test';
 
 export function cardIds(page: Page) {
