@@ -6,6 +6,7 @@ import {
   test as base,
   expectPublished,
   latestPosts,
+  openProfile,
   share
 } from './account/test';
 import { slotsIn } from './pads/tonePack';
@@ -44,7 +45,7 @@ async function expectSameSound(page: Page, url: string, slots: number[]) {
 /** Ends on Review of the only take. */
 async function leaveAccount(page: Page, how: 'sign-out' | 'delete-account') {
   await page.getByTestId('take-open-tracks').click();
-  await page.getByTestId('open-profile').filter({ visible: true }).click();
+  await openProfile(page);
   await page.getByTestId(how).click();
   if (how === 'delete-account') await page.getByTestId('answer-delete').click();
   await expect(page.getByTestId('profile-sign-in')).toBeVisible();

@@ -37,6 +37,9 @@ export const test = base.extend({
   }
 });
 
+export const openProfile = (page: Page) =>
+  page.getByRole('button', { name: 'Profile', exact: true }).click();
+
 export const share = (page: Page) => page.getByTestId('take-share').click();
 
 export const expectPublished = (page: Page) =>

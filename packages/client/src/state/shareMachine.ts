@@ -26,20 +26,22 @@ interface UploadInput {
   onProgress: (percent: number) => void;
 }
 
-const upload = fromPromise<void, UploadInput>(async ({ input, signal }) => {
-  const { takeId, onProgress } = input;
-  updateRecording(takeId, { status: 'uploading' });
-  let post: Post;
-  try {
-    post = await uploadTake(takeId, { signal, onProgress });
-  } catch (error) {
-    // A dropped upload may end after its retry has begun.
-    if (!signal.aborted) updateRecording(takeId, { status: 'failed' });
-    throw error;
+const upload = fromPromise<undefined, UploadInput>(
+  async ({ input, signal }) => {
+    const { takeId, onProgress } = input;
+    updateRecording(takeId, { status: 'uploading' });
+    let post: Post;
+    try {
+      post = await uploadTake(takeId, { signal, onProgress });
+    } catch (error) {
+      // A dropped upload may end after its retry has begun.
+      if (!signal.aborted) updateRecording(takeId, { status: 'failed' });
+      throw error;
+    }
+    const { id: postId, authorId } = post;
+    updateRecording(takeId, { status: 'published', postId, authorId });
   }
-  const { id: postId, authorId } = post;
-  updateRecording(takeId, { status: 'published', postId, authorId });
-});
+);
 
 export const shareMachine = setup({
   types: {

@@ -48,7 +48,7 @@ async function formOf(id: string, opened: OpenFile[]): Promise<Form> {
     opened.push(file);
     // React Native reads a file from its URI, and Android needs its type.
     const part = file.blob ?? { uri: file.uri, name: key, type };
-    form.data.append(key, part as Blob);
+    form.data.append(key, part);
     form.fileBytes += bytes;
   }
   return form;
