@@ -85,7 +85,7 @@ test('an upload whose answer was lost fails, and its retry makes no second post'
   } 0`);
   await share(page);
   await signIn(page, catalogue);
-  await expect(fault(page)).toContainText('can’t be reached');
+  await expect(fault(page)).toContainText('didn’t finish');
   const posts = await latestPosts(catalogue);
   expect(posts).toHaveLength(1);
   await share(page);

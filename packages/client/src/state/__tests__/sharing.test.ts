@@ -125,7 +125,7 @@ test('an upload that stops moving fails, and its retry names the same take', asy
   await wait(31);
   expect(upload.isAborted).toBe(true);
   expect(app.findRecording(ID).status).toBe('failed');
-  expect(app.state().message).toContain('can’t be reached');
+  expect(app.state().message).toContain('didn’t finish');
   expect(app.showToast.mock.lastCall[0]).toContain('“Sunrise” wasn’t uploaded');
   const retry = await share();
   expect(retry.body.getAll('recordingId')).toEqual([ID]);
