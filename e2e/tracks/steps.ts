@@ -8,7 +8,7 @@ const WAV_HEADER_BYTES = 44;
 
 export const rows = (page: Page) => page.getByTestId(/^track-/);
 
-export const secondsOf = (text: string) =>
+const secondsOf = (text: string) =>
   text.split(':').reduce((total, part) => total * 60 + Number(part), 0);
 
 export const shownSeconds = async (page: Page, testID: string) =>

@@ -47,7 +47,7 @@ async function formOf(id: string, opened: OpenFile[]): Promise<Form> {
     const file = await files.open(path, type);
     opened.push(file);
     // React Native reads a file from its URI, and Android needs its type.
-    const part = file.blob ?? { uri: file.uri, name: key, type };
+    const part = (file.blob ?? { uri: file.uri, name: key, type }) as Blob;
     form.data.append(key, part);
     form.fileBytes += bytes;
   }
