@@ -29,7 +29,7 @@ export const test = base.extend({
       page.on('pageerror', (error) => errors.push(error));
       await openLibrary(page, catalogue.url);
       await page.getByTestId('tab-arcade').click();
-      await page.getByTestId('pack-download').click();
+      await page.getByTestId('starter-download').click();
       await expect(page.getByTestId('arcade-starter')).toBeHidden(PATIENCE);
       await use();
       expect(errors).toEqual([]);

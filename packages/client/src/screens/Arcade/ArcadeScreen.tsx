@@ -24,7 +24,7 @@ function StarterOffer(): ReactNode {
       </Text>
       <OfflineBanner message={t('arcade.starter.offline')} />
       {pack ? (
-        <DownloadButton pack={pack} />
+        <DownloadButton testID='starter-download' pack={pack} />
       ) : (
         <Button label={t('common.retry')} onPress={() => void refetch()} />
       )}

@@ -28,8 +28,11 @@ export function LevelCard({ level }: { level: ArcadeLevel }): ReactElement {
   return (
     <Card
       testID={id}
-      disabled={!isOpen}
-      onPress={play}
+      // Not dimmed like other disabled controls, since it says how to open it.
+      accessible
+      role='button'
+      aria-disabled={!isOpen}
+      onPress={isOpen ? play : undefined}
       style={[
         styles.card,
         isOpen && stars === 0 && { borderColor: colors.link }

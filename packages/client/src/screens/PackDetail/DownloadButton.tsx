@@ -20,11 +20,13 @@ export interface DownloadButtonProps {
   pack: Pack;
   /** A downloaded pack's new edition. */
   isUpdate?: boolean;
+  testID?: string;
 }
 
 export function DownloadButton({
   pack,
-  isUpdate = false
+  isUpdate = false,
+  testID = isUpdate ? 'pack-update' : 'pack-download'
 }: DownloadButtonProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -32,7 +34,7 @@ export function DownloadButton({
   if (percent === undefined) {
     return (
       <Button
-        testID={isUpdate ? 'pack-update' : 'pack-download'}
+        testID={testID}
         kind={isUpdate ? 'secondary' : 'primary'}
         icon='download'
         label={t(`library.download.${isUpdate ? 'update' : 'start'}`)}

@@ -17,7 +17,7 @@ function startRun(offsetMs = 0) {
     preset: { bpm: 120 },
     on(name, listener) {
       listeners[name] = listener;
-      return () => delete listeners[name];
+      return () => (listeners[name] = undefined);
     },
     startBacking: (backing) => (deck.backing = backing),
     stopAll: () => Object.assign(deck, { clockMs: null, backing: null }),
