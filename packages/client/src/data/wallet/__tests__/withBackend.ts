@@ -3,8 +3,8 @@ import { publishPack } from '../../../../../../backend/src';
 import { onOneDatabase } from '../../../../../../backend/src/__tests__/support/backend';
 import { packBundle } from '../../../../../../backend/src/__tests__/support/content';
 
-// It ships only as an ES module, and no wallet signs in through it.
-jest.mock('openid-client', () => ({}));
+// Its library ships only as an ES module, and these tests use no provider.
+jest.mock('../../../../../../backend/src/accounts/openId', () => ({}));
 
 const BUNDLES = [
   packBundle('dub', { priceCoins: 100 }),
