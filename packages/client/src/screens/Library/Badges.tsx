@@ -1,6 +1,6 @@
 /** The labels on a cover: whether the pack is new, and where it stands with the player. */
 import { isNewPack, packAccess } from 'logic';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Pack } from 'shared';
@@ -51,6 +51,9 @@ export function useBadges(pack: Pack): Badge[] {
     : [standing()];
 }
 
+/** Most cards carry the same icon, which a refill then need not redraw. */
+const BadgeIcon = memo(Icon);
+
 /** Dark in both schemes, and opaque, since a cover can be any colour. */
 export function Badges({ badges }: { badges: Badge[] }): ReactElement {
   const colors = PALETTES.dark;
@@ -66,7 +69,7 @@ export function Badges({ badges }: { badges: Badge[] }): ReactElement {
               at === badges.length - 1 && styles.last,
               { backgroundColor: colors[fill] }
             ]}>
-            {icon && <Icon name={icon} size={13} color={colors[ink]} />}
+            {icon && <BadgeIcon name={icon} size={13} color={colors[ink]} />}
             <Text
               variant='caption'
               maxFontSizeMultiplier={1.4}

@@ -1,6 +1,9 @@
-/** Everything that narrows the grid, with the count of what is left. */
+/**
+ * Everything that narrows the grid, with the count of what is left. Each part
+ * follows only its own choices, so a keystroke redraws only what it changes.
+ */
 import { isFiltering, limitsBpm } from 'logic';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -13,6 +16,66 @@ import { RefineSheet } from './RefineSheet';
 import { SearchBox } from './SearchBox';
 import type { Library } from './useLibrary';
 
+const SearchRow = memo(function SearchRow({
+  onRefine
+}: {
+  onRefine: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isRefined = useChoices(
+    (choices) => limitsBpm(choices) || choices.sort !== 'newest'
+  );
+  return (
+    <Row style={styles.search}>
+      <SearchBox />
+      <IconButton
+        testID='refine'
+        icon='sliders'
+        label={t('library.refine.title')}
+        tone={isRefined ? 'onAccent' : 'link'}
+        onPress={onRefine}
+        style={[
+          styles.refine,
+          isRefined
+            ? { backgroundColor: colors.accent, borderColor: colors.accent }
+            : { backgroundColor: colors.card, borderColor: colors.border }
+        ]}
+      />
+    </Row>
+  );
+});
+
+const Switches = memo(function Switches({
+  isNarrow
+}: Pick<ScreenLayout, 'isNarrow'>): ReactElement {
+  const { t } = useTranslation();
+  const canClear = useChoices(isFiltering);
+  const isOn = useChoices((choices) => choices.isDownloadedOnly);
+  return (
+    <>
+      {' '}
+      {canClear && (
+        <Button
+          testID='clear-filters'
+          kind='link'
+          isCompact
+          label={t(`library.filter.${isNarrow ? 'clearShort' : 'clear'}`)}
+          aria-label={t('library.filter.clear')}
+          onPress={clearFilters}
+        />
+      )}
+      <Toggle
+        testID='downloaded-only'
+        label={t('library.filter.downloadedOnly')}
+        isOn={isOn}
+        onChange={(isDownloadedOnly) => choose({ isDownloadedOnly })}
+        style={styles.toggle}
+      />
+    </>
+  );
+});
+
 export interface FilterBarProps {
   library: Library;
   layout: ScreenLayout;
@@ -23,31 +86,14 @@ export function FilterBar({
   layout: { hasRoom, isNarrow }
 }: FilterBarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const choices = useChoices();
   const [isRefining, setIsRefining] = useState(false);
-  const isRefined = limitsBpm(choices) || choices.sort !== 'newest';
+  const handleRefine = useCallback(() => setIsRefining(true), []);
   const count = library.packs.length;
   const isLoading = count === 0 && library.absence === 'loading';
   const isClose = count > 0 && library.isForgiving;
   return (
     <>
-      <Row style={styles.search}>
-        <SearchBox />
-        <IconButton
-          testID='refine'
-          icon='sliders'
-          label={t('library.refine.title')}
-          tone={isRefined ? 'onAccent' : 'link'}
-          onPress={() => setIsRefining(true)}
-          style={[
-            styles.refine,
-            isRefined
-              ? { backgroundColor: colors.accent, borderColor: colors.accent }
-              : { backgroundColor: colors.card, borderColor: colors.border }
-          ]}
-        />
-      </Row>
+      <SearchRow onRefine={handleRefine} />
       <ScrollView
         keyboardShouldPersistTaps='handled'
         style={styles.chips}
@@ -67,23 +113,7 @@ export function FilterBar({
           {!isLoading &&
             t(isClose ? 'library.closeCount' : 'library.count', { count })}
         </Text>
-        {isFiltering(choices) && (
-          <Button
-            testID='clear-filters'
-            kind='link'
-            isCompact
-            label={t(`library.filter.${isNarrow ? 'clearShort' : 'clear'}`)}
-            aria-label={t('library.filter.clear')}
-            onPress={clearFilters}
-          />
-        )}
-        <Toggle
-          testID='downloaded-only'
-          label={t('library.filter.downloadedOnly')}
-          isOn={choices.isDownloadedOnly}
-          onChange={(isDownloadedOnly) => choose({ isDownloadedOnly })}
-          style={styles.toggle}
-        />
+        <Switches isNarrow={isNarrow} />
       </Row>
       {isRefining && (
         <RefineSheet count={count} onClose={() => setIsRefining(false)} />

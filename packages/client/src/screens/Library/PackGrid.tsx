@@ -16,7 +16,7 @@ import { SPACE } from '../../theme';
 import { useChoices } from './filterState';
 import { CARD_GAP, gridLayout } from './layout';
 import { NoPacks } from './NoPacks';
-import { PackCard } from './PackCard';
+import { PackRow } from './PackRow';
 import type { Library } from './useLibrary';
 
 /** The ad follows this row, and never interrupts filtered results. */
@@ -30,6 +30,7 @@ export interface PackGridProps {
 export function PackGrid({ library, width }: PackGridProps): ReactElement {
   const choices = useChoices();
   const list = useRef<VirtualizedList<Pack[]>>(null);
+  const [size, handleLayout] = useSize();
   const [adSize, handleAdLayout] = useSize();
   const fontScale = PixelRatio.getFontScale();
   const layout = useMemo(
@@ -41,6 +42,7 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
   const hasAd = promoted !== undefined && !isFiltering(choices);
   const adHeight = hasAd ? (adSize?.height ?? 0) : 0;
   const rowHeight = layout.cardHeight + CARD_GAP;
+  const firstScreenRows = size ? Math.ceil(size.height / rowHeight) : Infinity;
 
   useScrollToTop(list);
   useEffect(() => {
@@ -51,11 +53,10 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
     <VirtualizedList<Pack[]>
       ref={list}
       testID='pack-grid'
+      onLayout={handleLayout}
       data={library.packs}
       getItemCount={(packs: Pack[]) => Math.ceil(packs.length / columns)}
-      getItem={(packs: Pack[], row) =>
-        packs.slice(row * columns, (row + 1) * columns)
-      }
+      getItem={(packs: Pack[]) => packs}
       keyExtractor={(_packs, row) => `${row}`}
       getItemLayout={(_packs, index) => ({
         index,
@@ -64,11 +65,12 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
       })}
       renderItem={({ item, index }) => (
         <>
-          <View style={[styles.row, { height: rowHeight }]}>
-            {item.map((pack, column) => (
-              <PackCard key={column} pack={pack} layout={layout} />
-            ))}
-          </View>
+          <PackRow
+            packs={item}
+            row={index}
+            layout={layout}
+            isOnFirstScreen={index < firstScreenRows}
+          />
           {hasAd && index === AD_ROW && (
             <View onLayout={handleAdLayout} style={styles.ad}>
               <AdSlot pack={promoted} />
@@ -95,6 +97,5 @@ export function PackGrid({ library, width }: PackGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg },
-  row: { flexDirection: 'row', gap: CARD_GAP },
   ad: { paddingBottom: CARD_GAP }
 });

@@ -14,6 +14,11 @@ import { useIsOnline } from '../../lib/connection';
 import { PALETTES, RADIUS } from '../../theme';
 import { startPreview, stopPreview, usePreview } from './preview';
 
+const { text, scrim, canvas, border } = PALETTES.dark;
+/** Made once, so that refilling a card does not redraw them. */
+const PLAY_ICON = <Icon name='play' size={20} color={text} isFilled />;
+const STOP_ICON = <Icon name='stop' size={20} color={canvas} isFilled />;
+
 export interface PreviewButtonProps {
   pack: Pack;
   testID: string;
@@ -28,8 +33,6 @@ export function PreviewButton({
   const { t } = useTranslation();
   const preview = usePreview((now) => (now?.packId === pack.id ? now : null));
   if (!useIsOnline() && !preview) return null;
-  const { text, scrim, canvas } = PALETTES.dark;
-  const ink = preview ? canvas : text;
   return (
     <Tappable
       testID={testID}
@@ -40,9 +43,11 @@ export function PreviewButton({
       onPress={() => (preview ? stopPreview() : startPreview(pack))}
       style={[styles.disc, { backgroundColor: preview ? text : scrim }, style]}>
       {preview?.isLoading ? (
-        <ActivityIndicator color={ink} />
+        <ActivityIndicator color={canvas} />
+      ) : preview ? (
+        STOP_ICON
       ) : (
-        <Icon name={preview ? 'stop' : 'play'} size={20} color={ink} isFilled />
+        PLAY_ICON
       )}
     </Tappable>
   );
@@ -54,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderColor: PALETTES.dark.border,
+    borderColor: border,
     borderRadius: RADIUS.pill
   }
 });
