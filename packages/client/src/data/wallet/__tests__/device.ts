@@ -24,6 +24,7 @@ export function launch(url, disk = newDisk()) {
     ['react-native', { AppState }],
     ['react-native-mmkv', { createMMKV: () => disk }],
     ['../../../audio', { sound }],
+    ['../../../auth/social', {}],
     ['../../../components', { showToast: jest.fn() }],
     ['../../../i18n', { t: String }],
     ['../../../lib/crashReports', { reportError: jest.fn() }],
