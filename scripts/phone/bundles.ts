@@ -45,6 +45,30 @@ export function strayModules(
   ];
 }
 
+/**
+ * What the types promise but Hermes lacks, and React Native's URL classes, which
+ * parse only part of an address. The type check keeps out the rest.
+ */
+const MISSING_ON_PHONES =
+  /\.toSorted\(|\bnew URL(SearchParams)?\(|\bIntl\.(?!Collator|DateTimeFormat|NumberFormat)[A-Z]\w+/g;
+
+interface SourceMap {
+  sources: string[];
+  sourcesContent: string[];
+}
+
+/** Libraries are left out: they test for such things before using them. */
+export function missingFeatures({
+  sources,
+  sourcesContent
+}: SourceMap): string[] {
+  return sources.flatMap((file, index) => {
+    if (file.includes('node_modules')) return [];
+    const uses = sourcesContent[index]?.match(MISSING_ON_PHONES) ?? [];
+    return uses.map((use) => `${file} uses ${use}, which a phone lacks`);
+  });
+}
+
 async function compile(dir: string): Promise<void> {
   const machine = `${process.platform}-${process.arch}`;
   const binary = HERMESC[machine];
@@ -80,12 +104,12 @@ export function checkBundle(
 
     await compile(dir);
 
-    const { sources } = JSON.parse(read(dir, 'app.map')) as {
-      sources: string[];
-    };
+    const map = JSON.parse(read(dir, 'app.map')) as SourceMap;
     const { devDependencies } = readPackage(clientDir);
-    return strayModules(sources, Object.keys(devDependencies)).map(
-      (name) => `${name} does not belong on a phone`
-    );
+    const strays = strayModules(map.sources, Object.keys(devDependencies));
+    return [
+      ...strays.map((name) => `${name} does not belong on a phone`),
+      ...missingFeatures(map)
+    ];
   });
 }

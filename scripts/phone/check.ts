@@ -5,6 +5,7 @@ import { checkIosSettings } from './iosSettings';
 import { checkLinking } from './linking';
 import { checkPaths } from './paths';
 import { CLIENT_DIR, type Check } from './project';
+import { checkWorklets } from './worklets';
 
 const CHECKS: Record<string, Check> = {
   'Paths in the native projects': checkPaths,
@@ -12,7 +13,9 @@ const CHECKS: Record<string, Check> = {
   'Android settings': checkAndroidSettings,
   'Autolinking and codegen': checkLinking,
   'iOS release bundle': (dir) => checkBundle(dir, 'ios'),
-  'Android release bundle': (dir) => checkBundle(dir, 'android')
+  'Android release bundle': (dir) => checkBundle(dir, 'android'),
+  // Last, since it holds this thread while the programs above run.
+  Worklets: checkWorklets
 };
 
 async function faultsOf(check: Check): Promise<string[]> {

@@ -3,7 +3,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { checkAndroidSettings } from '../androidSettings';
-import { strayModules } from '../bundles';
+import { missingFeatures, strayModules } from '../bundles';
 import { checkIosSettings } from '../iosSettings';
 import { checkLinking } from '../linking';
 import { checkPaths } from '../paths';
@@ -109,4 +109,22 @@ it('the bundle check picks out what is meant for the preview or for tests', () =
   expect(
     strayModules(sources, ['@babel/runtime', 'idb', 'react-native-web'])
   ).toEqual([...stray, 'idb']);
+});
+
+it('the bundle check finds what a phone lacks in our own source only', () => {
+  const files = {
+    'logic/a.ts': 'list.toSorted(); new Intl.DateTimeFormat();',
+    'client/b.ts': 'new URL(link).host; new Intl.PluralRules();',
+    'node_modules/i18next/index.js': 'new Intl.PluralRules();'
+  };
+  expect(
+    missingFeatures({
+      sources: Object.keys(files),
+      sourcesContent: Object.values(files)
+    })
+  ).toEqual([
+    expect.stringContaining('a.ts uses .toSorted('),
+    expect.stringContaining('b.ts uses new URL('),
+    expect.stringContaining('b.ts uses Intl.PluralRules')
+  ]);
 });
