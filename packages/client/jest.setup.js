@@ -11,3 +11,7 @@ jest.mock(
 );
 jest.mock('@dr.pogodin/react-native-fs', () => require('./src/testing/fakeFs'));
 jest.mock('react-native-zip-archive', () => require('./src/testing/fakeZip'));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn()
+}));

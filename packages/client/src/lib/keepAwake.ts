@@ -4,8 +4,15 @@ import {
   deactivateKeepAwake
 } from '@sayem314/react-native-keep-awake';
 
-/** Returns the way to let it sleep again. */
+/** The library has one switch, which pads and transfers share. */
+const holders = new Set<() => void>();
+
+/** Returns the way to let it sleep again, which it does once nobody holds it. */
 export function keepAwake(): () => void {
+  const release = (): void => {
+    if (holders.delete(release) && holders.size === 0) deactivateKeepAwake();
+  };
+  holders.add(release);
   activateKeepAwake();
-  return deactivateKeepAwake;
+  return release;
 }
