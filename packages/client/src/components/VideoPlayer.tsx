@@ -7,12 +7,14 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   type ReactElement,
   type Ref,
+  type RefObject,
   useEffect,
   useImperativeHandle,
   useRef
 } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { AppState, StyleSheet, View, type ViewProps } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
+import useLatestCallback from 'use-latest-callback';
 
 import { sound } from '../audio';
 
@@ -33,8 +35,10 @@ interface PlayerProps {
   onLoad?: () => void;
   /** A few times a second while it plays. */
   onProgress?: (positionMs: number) => void;
-  /** The system may pause it too, as for a call. */
+  /** Android also reports a wait for more data as not playing. */
   onPlaying?: (isPlaying: boolean) => void;
+  /** A call, unplugged headphones or leaving the app has paused its sound. */
+  onInterrupted?: () => void;
   onEnd?: () => void;
   onError: () => void;
   ref?: Ref<VideoControl>;
@@ -43,6 +47,25 @@ interface PlayerProps {
 export type VideoPlayerProps = PlayerProps &
   Pick<ViewProps, 'style' | 'testID' | 'aria-label'>;
 
+/** Left alone, Android's player carries on through a call, and on the speaker. */
+function useInterruption(
+  video: RefObject<VideoRef | null>,
+  { isMuted, onInterrupted }: PlayerProps
+): () => void {
+  const interrupt = useLatestCallback(() => {
+    if (isMuted) return;
+    video.current?.pause();
+    onInterrupted?.();
+  });
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') interrupt();
+    });
+    return () => watch.remove();
+  }, [interrupt]);
+  return interrupt;
+}
+
 function Player(props: PlayerProps): ReactElement {
   const { uri, isPaused, isMuted, posterUri, onProgress, onPlaying } = props;
   const video = useRef<VideoRef>(null);
@@ -50,6 +73,7 @@ function Player(props: PlayerProps): ReactElement {
     seek: (positionMs) => video.current?.seek(positionMs / 1000, 0)
   }));
   useEffect(() => () => sound.videoClosed(), []);
+  const interrupt = useInterruption(video, props);
   return (
     <Video
       ref={video}
@@ -66,6 +90,8 @@ function Player(props: PlayerProps): ReactElement {
       onPlaybackStateChanged={({ isPlaying, isSeeking }) => {
         if (!isSeeking) onPlaying?.(isPlaying);
       }}
+      onAudioBecomingNoisy={interrupt}
+      onAudioFocusChanged={({ hasAudioFocus }) => hasAudioFocus || interrupt()}
       onEnd={props.onEnd}
       onError={props.onError}
       style={StyleSheet.absoluteFill}

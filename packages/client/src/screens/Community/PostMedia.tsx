@@ -67,6 +67,9 @@ export function PostMedia({
           isPaused={isPaused}
           onLoad={() => moveTo(0)}
           onProgress={moveTo}
+          onInterrupted={() =>
+            setPlayhead((now) => ({ ...now, isPaused: true }))
+          }
           onEnd={() => onOpen(null)}
           onError={handleError}
           style={styles.player}
