@@ -1,6 +1,6 @@
 /** The scrolling body of a screen: clear of the keyboard and the home bar. */
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { type ReactElement, use } from 'react';
+import { type PropsWithChildren, type ReactElement, use } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -18,19 +18,28 @@ export function usePageStyle(): ViewStyle[] {
   return [styles.content, { paddingBottom: bottom + SPACE.lg }];
 }
 
-export function Page(props: ScrollViewProps): ReactElement {
+/** Shrinks for the keyboard, which Android's edge-to-edge window does not. */
+export function KeyboardRoom({ children }: PropsWithChildren): ReactElement {
   const headerHeight = use(HeaderHeightContext);
   return (
     <KeyboardAvoidingView
       behavior='padding'
       keyboardVerticalOffset={headerHeight}
       style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Page(props: ScrollViewProps): ReactElement {
+  return (
+    <KeyboardRoom>
       <ScrollView
         keyboardShouldPersistTaps='handled'
         contentContainerStyle={usePageStyle()}
         {...props}
       />
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Post } from 'shared';
 
-import { usePageStyle } from '../../components';
+import { KeyboardRoom, usePageStyle } from '../../components';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import type { PostSource } from '../../data/posts';
 import { SPACE } from '../../theme';
@@ -35,7 +35,7 @@ export function PostList({
   useScrollToTop(list);
 
   return (
-    <>
+    <KeyboardRoom>
       <Outdated {...paging} />
       <FlatList
         ref={list}
@@ -64,11 +64,10 @@ export function PostList({
             onRefresh={paging.refresh}
           />
         }
-        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps='handled'
         contentContainerStyle={[usePageStyle(), styles.content]}
       />
-    </>
+    </KeyboardRoom>
   );
 }
 
