@@ -105,9 +105,6 @@ function faultOf(
   if (!variable || !declared || isWithin(declared, worklet)) return;
   if (declared.getSourceFile().isDeclarationFile) return;
   if (isDeclaredTooLate(declared, worklet)) return 'is declared after it';
-  if (worklet.parameters.some((parameter) => isWithin(name, parameter))) {
-    return 'is not there yet for a default value';
-  }
   if (isSentBack(name)) return;
 
   const imported = ts.findAncestor(declared, ts.isImportDeclaration);

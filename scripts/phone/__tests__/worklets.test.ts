@@ -45,12 +45,11 @@ it('finds each mistake that only a phone would show', async () => {
     useDerivedValue(() => colord('red'));
     useDerivedValue(() => BOARD.size);
     function first() { 'worklet'; return second(); }
-    function second(size = SIZES) { 'worklet'; return size; }`;
+    function second() { 'worklet'; return 1; }`;
   expect(await faultsOf(screen)).toEqual([
     'plain, which is no worklet',
     'colord, which comes from colord',
     'BOARD, which holds functions',
-    'second, which is declared after it',
-    'SIZES, which is not there yet for a default value'
+    'second, which is declared after it'
   ]);
 }, 60_000);
