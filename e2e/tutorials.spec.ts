@@ -155,6 +155,7 @@ test('after a restart without the backend, videos ask for it and a two-scene les
   await page.getByTestId('tutorial-build-and-drop').click();
   await playChart(page, tutorials.get('build-and-drop').chart);
   await expect(page.getByTestId('run-stars')).toHaveAccessibleName(/^3 /);
-  await page.getByTestId('tutorial-next').click();
+  await expect(page.getByTestId('tutorial-next')).toHaveCount(0);
+  await page.getByTestId('lesson-list').click();
   await expect(page.getByTestId('tutorials-list')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import type { Instrument } from '../../audio';
 import { Button } from '../../components';
 import { RunResult, RunStage, useRun } from '../../components/Run';
 import { NextButton } from '../Tutorials/NextButton';
+import { ListButton } from './ListButton';
 
 export interface LessonRunProps {
   instrument: Instrument;
@@ -43,6 +44,7 @@ export function LessonRun({
               label={t('tutorials.lesson.again')}
               onPress={run.start}
             />
+            <ListButton />
           </RunResult>
         );
       }}

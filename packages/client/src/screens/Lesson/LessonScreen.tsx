@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { EmptyState, IconButton, Loading } from '../../components';
+import { EmptyState, Loading } from '../../components';
 import { OpenPreset } from '../../components/OpenPreset';
 import { useCatalogue, useInstalledPacks } from '../../data/packs';
 import { useWallet } from '../../data/wallet';
@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { SPACE } from '../../theme';
 import { useTutorial } from '../Tutorials/useTutorial';
 import { LessonRun } from './LessonRun';
+import { ListButton } from './ListButton';
 
 export function LessonScreen({
   route,
@@ -30,14 +31,8 @@ export function LessonScreen({
 
   const withBack = (body: ReactNode): ReactElement => (
     <SafeAreaView style={styles.fill}>
-      <IconButton
-        icon='back'
-        tone='text'
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-        style={styles.back}
-      />
       {body}
+      <ListButton />
     </SafeAreaView>
   );
 
@@ -82,6 +77,5 @@ export function LessonScreen({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  back: { alignSelf: 'flex-start', marginTop: SPACE.sm }
+  fill: { flex: 1, padding: SPACE.lg }
 });

@@ -1,4 +1,4 @@
-/** Leads from a tutorial to the next, in its place, or back to the list after the last. */
+/** Leads from a tutorial to the next, in its place. The last has none. */
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,27 +16,21 @@ export interface NextButtonProps {
 export function NextButton({
   tutorialId,
   kind
-}: NextButtonProps): ReactElement {
+}: NextButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data = [] } = useTutorials();
   const next = tutorialAfter(tutorialId, data, useIsOnline());
-  const handlePress = (): void =>
-    navigation.dispatch(
-      next
-        ? StackActions.replace(SCREEN_OF_KIND[next.kind], {
-            tutorialId: next.id
-          })
-        : StackActions.pop()
-    );
+  if (!next) return null;
+  const open = StackActions.replace(SCREEN_OF_KIND[next.kind], {
+    tutorialId: next.id
+  });
   return (
     <Button
       testID='tutorial-next'
       kind={kind}
-      label={
-        next ? t('tutorials.next', { title: next.title }) : t('common.done')
-      }
-      onPress={handlePress}
+      label={t('tutorials.next', { title: next.title })}
+      onPress={() => navigation.dispatch(open)}
     />
   );
 }
