@@ -4,7 +4,6 @@ export {
   publishTutorial,
   withdrawTutorial
 } from './catalogue/tutorials';
-export type { ServerOptions } from './options';
 export { seedDemoPosts } from './posts/demo';
 export { listReports } from './posts/reports';
 export { removePost } from './posts/removal';

@@ -1,9 +1,11 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
+import { LEVELS } from 'logic';
 import { STARTER_PACK_ID } from 'shared';
 
+import { openLevel } from '../../e2e/arcade/steps';
 import { launch, stopAll, whenReady } from '../../scripts/__fixtures__/launch';
 import { makePackage } from '../../scripts/dev/package';
 import {
@@ -12,6 +14,8 @@ import {
   openLibrary,
   PHONE
 } from '../../e2e/support';
+
+const TUTORIALS_DIR = join(__dirname, '../../packages/studio/tutorials');
 
 /** Runs in the page, and keeps the peak of whatever reaches the speakers. */
 function listen() {
@@ -45,8 +49,21 @@ async function playStarter(url) {
       await page.getByTestId('pad-0').tap();
       expect(await heardPeak()).toBeGreaterThan(0.05);
     }).toPass();
+
+    // The notes are drawn by CanvasKit, which loads only now.
+    await page.reload();
+    await page.getByTestId('tab-arcade').tap();
+    await openLevel(page, LEVELS[0].id);
   } finally {
     await browser.close();
+  }
+}
+
+async function expectTutorials(url) {
+  const tutorials = await (await fetch(`${url}/tutorials`)).json();
+  expect(tutorials).toHaveLength(readdirSync(TUTORIALS_DIR).length);
+  for (const { videoUrl } of tutorials.filter(({ kind }) => kind === 'video')) {
+    expect((await fetch(url + videoUrl, { method: 'HEAD' })).status).toBe(200);
   }
 }
 
@@ -63,6 +80,7 @@ test('the tarball installs in an empty folder, serves, and plays the starter pac
     expect((await run(program, 'pack:list').ended).out).toContain(
       STARTER_PACK_ID
     );
+    await expectTutorials(url);
     await playStarter(url);
   } finally {
     await stopAll();

@@ -7,7 +7,7 @@ export default defineConfig<object, { engine: EngineName }>({
   outputDir: '../../test-results/sound',
   globalSetup: './rig/prepare.ts',
   timeout: 300_000,
-  workers: 2,
+  workers: '100%',
   reporter: 'dot',
   projects: [
     { name: 'phone', use: { engine: 'phone' } },
