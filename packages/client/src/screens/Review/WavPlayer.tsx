@@ -81,6 +81,7 @@ export function WavPlayer({
             if (isPlaying && !isNowPlaying) transport.pause();
             setIsPlaying(isNowPlaying);
           }}
+          onInterrupted={() => transport.pause()}
           onEnd={() => {
             reported.current = { positionMs: durationMs, atMs: Infinity };
             setIsWanted(false);
