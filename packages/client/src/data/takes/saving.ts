@@ -3,6 +3,7 @@ import { framesToMs } from 'logic';
 import type { Recording } from 'shared';
 import { create } from 'zustand';
 
+import { keepAwake } from '../../lib/keepAwake';
 import { describeTakeFault, TakeDeletedError } from './faults';
 import { findRecording, updateRecording } from './recordings';
 import { deleteTake } from './removal';
@@ -22,6 +23,8 @@ let lastJob: Promise<unknown> = Promise.resolve();
 const useFaults = create<Record<string, string | undefined>>(() => ({}));
 
 async function attempt(id: string): Promise<void> {
+  // A phone that locks itself suspends the app.
+  const letSleep = keepAwake();
   try {
     await renderWav(id);
   } catch (error) {
@@ -34,6 +37,7 @@ async function attempt(id: string): Promise<void> {
     throw new TakeDeletedError();
   } finally {
     jobs.delete(id);
+    letSleep();
   }
 }
 

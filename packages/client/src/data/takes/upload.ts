@@ -2,6 +2,7 @@
 import { type Post, postSchema, type UploadFields } from 'shared';
 
 import { ApiFailure, request } from '../../lib/api';
+import { keepAwake } from '../../lib/keepAwake';
 import { files, type OpenFile } from '../files';
 import { DamagedTakeError } from './faults';
 import { AUDIO_TYPE, VIDEO_TYPE } from './folder';
@@ -61,6 +62,8 @@ async function send(
 ): Promise<Post> {
   const call = new AbortController();
   const abort = (): void => call.abort();
+  // A phone that locks itself suspends the app, and the upload with it.
+  const letSleep = keepAwake();
   let stall = setTimeout(abort, STALL_MS);
   signal.addEventListener('abort', abort);
   if (signal.aborted) abort();
@@ -88,6 +91,7 @@ async function send(
   } finally {
     clearTimeout(stall);
     abort();
+    letSleep();
   }
 }
 

@@ -119,6 +119,15 @@ test('a slow upload and a long wait for the MP4 still end as published', async (
   });
 });
 
+test('the screen stays on until an upload has ended, even in failure', async () => {
+  const screen = require('@sayem314/react-native-keep-awake');
+  await share();
+  expect(screen.activateKeepAwake).toHaveBeenCalled();
+  expect(screen.deactivateKeepAwake).not.toHaveBeenCalled();
+  await wait(31);
+  expect(screen.deactivateKeepAwake).toHaveBeenCalled();
+});
+
 test('an upload that stops moving fails, and its retry names the same take', async () => {
   const upload = await share();
   upload.send(100, FORM_BYTES);

@@ -103,3 +103,14 @@ test('a take whose log is gone says so', async () => {
   const error = await app.openTake(id).catch((thrown) => thrown);
   expect(app.describeTakeFault(error)).toContain('missing or damaged');
 });
+
+test('the screen stays on for as long as a take is being saved', async () => {
+  const screen = require('@sayem314/react-native-keep-awake');
+  await app.saveTake(id);
+  const [firstChunk] = app.beforeChunk.mock.invocationCallOrder;
+  const lastChunk = app.beforeChunk.mock.invocationCallOrder.at(-1);
+  const [on] = screen.activateKeepAwake.mock.invocationCallOrder;
+  const [off] = screen.deactivateKeepAwake.mock.invocationCallOrder;
+  expect(on).toBeLessThan(firstChunk);
+  expect(off).toBeGreaterThan(lastChunk);
+});
