@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { removePost } from 'backend';
 
 import { leftChannelOf, likeness } from './account/postSound';
 import { signIn } from './account/signIn';
@@ -134,6 +135,19 @@ test.describe('a published take', () => {
     await rows(page).click();
     await share(page);
     await expectPublished(page);
+  });
+
+  test('can be shared again once its post was deleted elsewhere', async ({
+    page,
+    catalogue
+  }) => {
+    const [post] = await latestPosts(catalogue);
+    await relaunchToTracks(page);
+    await removePost(catalogue.store, post.id);
+    await rows(page).click();
+    await share(page);
+    await expectPublished(page);
+    expect(await latestPosts(catalogue)).toHaveLength(1);
   });
 
   test('is local again once its account is deleted', async ({ page }) => {

@@ -11,6 +11,7 @@ import { mediaUrl } from '../store/files';
 import { prepared, type Slot } from '../store/prepared';
 import type { Store } from '../store/store';
 import type { Db } from '../store/tables';
+import { noSuchPost } from './lock';
 
 export const WEEK_MS = 7 * 24 * 3_600_000;
 export const PAGE_SIZE = 20;
@@ -139,6 +140,18 @@ export async function readFeed(
     posts: rows.slice(0, PAGE_SIZE).map(toPost),
     nextPage: last ? cursorAt(last) : null
   };
+}
+
+export async function readPost(
+  db: Db,
+  viewer: string | null,
+  id: string
+): Promise<Post> {
+  const row = await postsSeenBy(db, sql.val(viewer))
+    .where('posts.id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw noSuchPost();
+  return toPost(row);
 }
 
 /** The post that this take of the author's became, if any. */

@@ -2,6 +2,9 @@
 import { Refusal } from '../http/refusal';
 import type { Db } from '../store/tables';
 
+export const noSuchPost = (): Refusal =>
+  new Refusal('not_found', 'There is no such post.');
+
 export async function lockPost(
   db: Db,
   id: string
@@ -12,6 +15,6 @@ export async function lockPost(
     .where('id', '=', id)
     .returning(['author_id', 'like_count'])
     .executeTakeFirst();
-  if (!post) throw new Refusal('not_found', 'There is no such post.');
+  if (!post) throw noSuchPost();
   return post;
 }

@@ -17,7 +17,7 @@ import { idIn, parseInput, Refusal } from '../http/refusal';
 import type { ServerOptions } from '../options';
 import { sweepFiles } from '../store/files';
 import type { Store } from '../store/store';
-import type { FeedRequest } from './feed';
+import { type FeedRequest, readPost } from './feed';
 import { feedJson } from './feedJson';
 import { setLike } from './likes';
 import { lockPost } from './lock';
@@ -76,6 +76,10 @@ export function postRoutes(
     const authorId = idIn(request);
     return sendFeed(reply, { list: 'author', page, viewer, authorId });
   });
+
+  app.get('/posts/:id', async (request) =>
+    readPost(store.db, await viewerId(store, request), idIn(request))
+  );
 
   app.post('/recordings', (request) => upload(store, request));
 

@@ -173,6 +173,19 @@ onEachDatabase(({ start }) => {
     expect((await author.delete(`/posts/${id}`)).status).toBe(404);
   });
 
+  it('serves one post as the feed shows it to each viewer, until it is deleted', async () => {
+    const { guest, author, fan, id, like, seenBy } = await withPost();
+    await fan.post(like);
+    for (const viewer of [guest, fan]) {
+      const { body } = await viewer.get(`/posts/${id}`);
+      expect(body).toEqual(await seenBy(viewer));
+    }
+    await author.delete(`/posts/${id}`);
+    expect(await guest.get(`/posts/${id}`)).toMatchObject(
+      refusal(404, 'not_found')
+    );
+  });
+
   it('shows the operator what was reported, and lets them remove it', async () => {
     const { store, author, fan, id, newUser, addPost, mediaFiles } =
       await withPost();

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { noteAccountChanged } from '../../auth';
 import { ApiFailure, request } from '../../lib/api';
+import { reportError } from '../../lib/crashReports';
 import { allRecordings, updateRecording } from '../takes';
 import { dropPosts, refreshPosts } from './lists';
 
@@ -19,16 +20,28 @@ export function isNotFound(error: unknown): boolean {
   return error instanceof ApiFailure && error.code === 'not_found';
 }
 
-/** A post that is gone already counts as deleted. Its take can then be shared again. */
+/** Its take can then be shared again. */
+function forgetPost(postId: string): void {
+  dropPosts(({ id }) => id === postId);
+  const take = allRecordings().find((entry) => entry.postId === postId);
+  if (take) updateRecording(take.id, { status: 'local', postId: null });
+}
+
+/** A post that is gone already counts as deleted. */
 export async function deletePost(postId: string): Promise<void> {
   try {
     await send({ method: 'DELETE', url: `/posts/${postId}` });
   } catch (error) {
     if (!isNotFound(error)) throw error;
   }
-  dropPosts(({ id }) => id === postId);
-  const take = allRecordings().find((entry) => entry.postId === postId);
-  if (take) updateRecording(take.id, { status: 'local', postId: null });
+  forgetPost(postId);
+}
+
+/** Finds out if another device or the operator has deleted a post. Without an answer, it stays. */
+export function checkPost(postId: string): void {
+  send({ url: `/posts/${postId}` })
+    .catch((error: unknown) => isNotFound(error) && forgetPost(postId))
+    .catch(reportError);
 }
 
 export function reportPost(id: string, reason: ReportReason): Promise<void> {

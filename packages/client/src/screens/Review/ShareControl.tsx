@@ -1,9 +1,10 @@
 /** Share to community, and then how the upload is getting on. */
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Recording } from 'shared';
 
 import { Banner, Button, OfflineBanner, ProgressBar } from '../../components';
+import { checkPost } from '../../data/posts';
 import { useIsOnline } from '../../lib/connection';
 import { shareTake, useShareState } from '../../state/sharing';
 import { StatusRow } from './StatusRow';
@@ -12,6 +13,11 @@ export function ShareControl(recording: Recording): ReactElement {
   const { t } = useTranslation();
   const state = useShareState(recording);
   const isOnline = useIsOnline();
+  const { postId } = recording;
+
+  useEffect(() => {
+    if (postId !== null && isOnline) checkPost(postId);
+  }, [postId, isOnline]);
 
   if (state.stage === 'published') {
     return (
