@@ -54,7 +54,6 @@ const Switches = memo(function Switches({
   const isOn = useChoices((choices) => choices.isDownloadedOnly);
   return (
     <>
-      {' '}
       {canClear && (
         <Button
           testID='clear-filters'
