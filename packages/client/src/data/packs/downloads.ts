@@ -6,6 +6,7 @@ import { showToast } from '../../components';
 import { t } from '../../i18n';
 import { reportError } from '../../lib/crashReports';
 import { describeFailure } from '../../lib/describeFailure';
+import { keepAwake } from '../../lib/keepAwake';
 import { latestListing, refreshCatalogue } from './catalogue';
 import { DownloadFault } from './DownloadFault';
 import { install, roomNeededBytes } from './install';
@@ -71,6 +72,8 @@ export async function downloadPack(pack: Pack): Promise<void> {
   const controller = new AbortController();
   const { signal } = controller;
   show(pack.id, { percent: 0, controller });
+  // A phone that locks itself suspends the app, and the download with it.
+  const letSleep = keepAwake();
   try {
     await install(pack, {
       signal,
@@ -84,6 +87,7 @@ export async function downloadPack(pack: Pack): Promise<void> {
     if (signal.aborted) return;
     offerRetry(describeFault(error, pack), [pack]);
   } finally {
+    letSleep();
     if (!signal.aborted) show(pack.id, undefined);
   }
 }
