@@ -30,7 +30,6 @@ interface PlayerProps {
   isMuted?: boolean;
   /** The system's own play and seek controls. */
   hasControls?: boolean;
-  posterUri?: string;
   /** Also when its screen comes back to the front, where it starts from 0. */
   onLoad?: () => void;
   /** A few times a second while it plays. */
@@ -67,7 +66,7 @@ function useInterruption(
 }
 
 function Player(props: PlayerProps): ReactElement {
-  const { uri, isPaused, isMuted, posterUri, onProgress, onPlaying } = props;
+  const { uri, isPaused, isMuted, onProgress, onPlaying } = props;
   const video = useRef<VideoRef>(null);
   useImperativeHandle(props.ref, () => ({
     seek: (positionMs) => video.current?.seek(positionMs / 1000, 0)
@@ -81,7 +80,6 @@ function Player(props: PlayerProps): ReactElement {
       paused={isPaused}
       muted={isMuted}
       controls={props.hasControls}
-      poster={posterUri ? { source: { uri: posterUri } } : undefined}
       resizeMode='contain'
       disableAudioSessionManagement
       disableFocus={isMuted}
