@@ -126,7 +126,18 @@ module.exports = ts.config(
   {
     files: ['packages/client/src/**'],
     ignores: ['**/crashReports*'],
-    rules: { 'no-console': 'error' }
+    rules: {
+      'no-console': 'error',
+      // The preview shows bare text in any view, and a phone reports an error.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXElement:not([openingElement.name.name=/Text$/]), JSXFragment) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A phone shows text only inside a Text.'
+        }
+      ]
+    }
   },
   {
     // Indexing typed arrays in sample loops: a check per sample buys nothing.
