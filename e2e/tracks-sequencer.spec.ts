@@ -37,6 +37,22 @@ test('Acceptance check 5: steps 1, 5, 9 and 13 of pad 1 sound on each beat at th
   expect(peak(await ears.after(0.8))).toBe(0);
 });
 
+test('a mouse reaches the last steps through the overview, and drags back', async ({
+  page
+}) => {
+  const overview = page.getByTestId('sequencer-overview');
+  const last = page.getByTestId('step-0-15');
+  await page.getByTestId('step-0-0').click();
+  await expect(last).not.toBeInViewport();
+  const { x, y, width } = await overview.boundingBox();
+  await page.mouse.move(x + width - 5, y + 20);
+  await page.mouse.down();
+  await expect(last).toBeInViewport({ ratio: 0.9 });
+  await page.mouse.move(x + 5, y + 20, { steps: 4 });
+  await page.mouse.up();
+  await expect(page.getByTestId('step-0-0')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('at 50% swing, every second step is half a step late', async ({
   page,
   fingers,

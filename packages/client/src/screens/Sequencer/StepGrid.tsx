@@ -1,16 +1,17 @@
 /**
  * Twelve rows of steps. A step is never smaller than a thumb, so on a phone the
- * steps scroll sideways past the pads' names, under a line that shows the whole pass.
+ * steps scroll sideways past the pads' names, under an overview of the pattern.
  */
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type { Pad, Pattern } from 'shared';
 
 import { Fill, useSize } from '../../components';
 import { StageText } from '../../components/controls/StageText';
 import { padColors } from '../../components/PadGrid';
 import { RADIUS, SPACE, TARGET, useTheme } from '../../theme';
+import { Overview } from './Overview';
 import { Playhead } from './Playhead';
 import { StepRow } from './StepRow';
 
@@ -47,22 +48,32 @@ export function StepGrid(props: StepGridProps): ReactElement {
   const { pads, pattern, playhead, onToggle } = props;
   const { colors } = useTheme();
   const [size, handleLayout] = useSize();
+  const steps = useRef<ScrollView>(null);
+  const firstShown = useSharedValue(0);
   if (!size) return <Fill onLayout={handleLayout} />;
 
   const shownWidth = size.width - NAME_WIDTH;
   const stepWidth = stepWidthIn(shownWidth, pattern.length);
-  const fitted = Math.floor((size.height - SPACE.md) / pads.length);
+  const isCut = shownWidth < TARGET * pattern.length;
+  const rowsHeight = size.height - (isCut ? TARGET + SPACE.xs : 0);
+  const fitted = Math.floor(rowsHeight / pads.length);
   const height =
     pads.length * Math.min(MAX_ROW_HEIGHT, Math.max(TARGET, fitted));
   return (
-    <Fill onLayout={handleLayout}>
-      <View style={[styles.pass, { backgroundColor: colors.border }]}>
-        <Playhead
-          step={playhead}
-          stepWidth={shownWidth / pattern.length}
-          style={{ backgroundColor: colors.text, borderRadius: RADIUS.pill }}
+    <Fill onLayout={handleLayout} style={styles.grid}>
+      {isCut && (
+        <Overview
+          {...{ pads, pattern, playhead, firstShown }}
+          width={shownWidth}
+          shownCount={shownWidth / stepWidth}
+          onShowFrom={(step) =>
+            steps.current?.scrollTo({
+              x: Math.max(0, step) * stepWidth,
+              animated: false
+            })
+          }
         />
-      </View>
+      )}
       <ScrollView>
         <View style={[styles.rows, { height }]}>
           <View style={styles.names}>
@@ -70,7 +81,14 @@ export function StepGrid(props: StepGridProps): ReactElement {
               <PadName key={pad.index} pad={pad} />
             ))}
           </View>
-          <ScrollView horizontal>
+          <ScrollView
+            ref={steps}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) =>
+              firstShown.set(nativeEvent.contentOffset.x / stepWidth)
+            }>
             <View style={{ width: stepWidth * pattern.length }}>
               {pads.map((pad) => (
                 <StepRow
@@ -95,12 +113,7 @@ export function StepGrid(props: StepGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pass: {
-    height: SPACE.xs,
-    marginLeft: NAME_WIDTH,
-    marginBottom: SPACE.sm,
-    borderRadius: RADIUS.pill
-  },
+  grid: { gap: SPACE.xs },
   rows: { flexDirection: 'row' },
   names: { width: NAME_WIDTH },
   name: { flex: 1, justifyContent: 'center', paddingRight: SPACE.xs },
