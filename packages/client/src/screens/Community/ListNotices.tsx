@@ -1,4 +1,5 @@
 /** What a list of posts says when it has none, is out of date, or is fetching more. */
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,16 +32,25 @@ export function NoPosts({
   emptiness
 }: Paging & { emptiness: Emptiness }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const fault = useIsOnline() ? 'failed' : 'offline';
   if (query.isPending && fault !== 'offline') return <Loading />;
   const reason = query.data ? emptiness : fault;
   const retry = { label: t('common.retry'), onPress: refresh };
+  const share = {
+    testID: 'posts-open-tracks',
+    label: t('community.empty.action'),
+    onPress: () =>
+      navigation.navigate('Tabs', { screen: 'Tracks' }, { pop: true })
+  };
+  const invitation =
+    emptiness === 'latest' || emptiness === 'own' ? share : undefined;
   return (
     <EmptyState
       icon={query.data ? 'community' : ICONS[fault]}
       title={t(`community.empty.${reason}`)}
       hint={t(`community.empty.${reason}Hint`)}
-      action={query.data ? undefined : retry}
+      action={query.data ? invitation : retry}
     />
   );
 }

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Post } from 'shared';
 
-import { KeyboardRoom, usePageStyle } from '../../components';
+import { KeyboardRoom, usePageStyle, useSize } from '../../components';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import type { PostSource } from '../../data/posts';
 import { SPACE } from '../../theme';
@@ -30,6 +30,7 @@ export function PostList({
   const paging = usePaging(source);
   const { openId, open, noteViewable } = useOpenPost();
   const list = useRef<FlatList<Post>>(null);
+  const [size, handleLayout] = useSize();
   const posts = paging.query.data ?? [];
   const adIndex = Math.min(POSTS_BEFORE_AD, posts.length) - 1;
   useScrollToTop(list);
@@ -41,11 +42,17 @@ export function PostList({
         ref={list}
         testID='post-list'
         data={posts}
+        onLayout={handleLayout}
         // A browser measures a row when it mounts but not when it moves, so a moved row is a new one.
         keyExtractor={({ id }, index) => `${index}-${id}`}
         renderItem={({ item, index }) => (
           <View style={styles.row}>
-            <PostCard post={item} isOpen={item.id === openId} onOpen={open} />
+            <PostCard
+              post={item}
+              maxHeight={size?.height}
+              isOpen={item.id === openId}
+              onOpen={open}
+            />
             {index === adIndex && ad}
           </View>
         )}

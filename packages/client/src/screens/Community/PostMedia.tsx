@@ -16,6 +16,8 @@ const { canvas, text } = PALETTES.dark;
 
 export interface PostMediaProps {
   post: Post;
+  /** The list's, so that a phone on its side shows the picture whole. */
+  maxHeight?: number;
   /** Whether this is the one post that has a player, paused or not. */
   isOpen: boolean;
   /** Gives the player to a post, or to none. */
@@ -32,6 +34,7 @@ const START: Playhead = { positionMs: null, isPaused: false };
 
 export function PostMedia({
   post,
+  maxHeight,
   isOpen,
   onOpen
 }: PostMediaProps): ReactElement {
@@ -60,7 +63,7 @@ export function PostMedia({
       })}
       disabled={!useIsOnline() && !isOpen}
       onPress={handlePress}
-      style={styles.frame}>
+      style={[styles.frame, { maxHeight }]}>
       {isOpen && (
         <VideoPlayer
           uri={mediaUrl(post.videoUrl)}
@@ -110,7 +113,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    width: '100%',
+    // Not `width`, which a phone would narrow to keep the ratio under `maxHeight`.
+    minWidth: '100%',
+    maxWidth: '100%',
     aspectRatio: 4 / 3,
     backgroundColor: canvas
   },

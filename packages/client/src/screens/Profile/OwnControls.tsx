@@ -3,9 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from 'shared';
 
-import { signOut } from '../../auth';
 import { useIsOnline } from '../../lib/connection';
-import { askToDeleteAccount, pickAvatar } from './accountActions';
+import {
+  askToDeleteAccount,
+  pickAvatar,
+  signOutAndSay
+} from './accountActions';
 import { BlockedList } from './BlockedList';
 import { ButtonRow } from './ButtonRow';
 import { HandleForm } from './HandleForm';
@@ -45,7 +48,7 @@ export function OwnControls({ handle }: User): ReactElement {
             testID: 'sign-out',
             kind: 'link',
             label: t('community.profile.signOut'),
-            onPress: signOut
+            onPress: signOutAndSay
           },
           {
             testID: 'delete-account',

@@ -1,5 +1,5 @@
 /** What one can do to one's own account. Each tells the player if it fails. */
-import { deleteAccount } from '../../auth';
+import { deleteAccount, signOut } from '../../auth';
 import { ask, showToast } from '../../components';
 import { changeAvatar } from '../../data/posts';
 import { t } from '../../i18n';
@@ -22,6 +22,12 @@ export async function pickAvatar(): Promise<void> {
       tellFailure(error);
     }
   }
+}
+
+/** The balance drops to a guest's, which would look like a loss. */
+export function signOutAndSay(): void {
+  signOut();
+  showToast(t('community.profile.signedOut'));
 }
 
 export async function askToDeleteAccount(): Promise<void> {

@@ -1,8 +1,10 @@
 /** The coin balance, the coin packs, remove ads and restore. */
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../../auth';
 import {
   Banner,
   Button,
@@ -22,6 +24,8 @@ import { ProductCard } from './ProductCard';
 
 export function StoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
   const { coins } = useWallet();
   const pending = useCheckout();
   const disabled = !useIsOnline() || pending !== null;
@@ -46,6 +50,16 @@ export function StoreScreen(): ReactElement {
           isCentered>
           {coins}
         </Text>
+        <Button
+          testID='store-open-arcade'
+          kind='link'
+          icon='arcade'
+          isCompact
+          label={t('wallet.earn')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Arcade' }, { pop: true })
+          }
+        />
       </Card>
       <Banner message={t('wallet.noCharge')} />
       {products.isPending && <Loading />}
@@ -71,7 +85,7 @@ export function StoreScreen(): ReactElement {
         onPress={() => void restorePurchases()}
       />
       <Text variant='secondary' tone='muted' isCentered>
-        {t('wallet.restoreHint')}
+        {t(account ? 'wallet.restoreHint' : 'wallet.restoreHintGuest')}
       </Text>
     </Page>
   );
