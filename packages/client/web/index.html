@@ -40,6 +40,9 @@
           background: #13161c;
           transform: translateZ(0);
         }
+        * {
+          scrollbar-width: none;
+        }
       }
     </style>
   </head>
