@@ -8,7 +8,7 @@ export const GLYPHS = {
   camera: 'M3 7h12v10H3zM15 11l6-3.5v9L15 13',
   check: 'M5 12.5l4.5 4.5L19 7.5',
   close: 'M6 6l12 12M18 6L6 18',
-  coin: 'M5 12a7 7 0 1 0 14 0a7 7 0 1 0-14 0',
+  coin: `${RING}M12 5.5l5 6.5-5 6.5-5-6.5z`,
   community:
     'M6 8a3 3 0 1 0 6 0a3 3 0 1 0-6 0M3 19a6 5 0 0 1 12 0M16 5.2a3 3 0 0 1 0 5.6M18 14.6a6 5 0 0 1 3 4.4',
   down: 'M6 9l6 6 6-6',

@@ -21,7 +21,7 @@ import { SequencerScreen } from '../screens/Sequencer/SequencerScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { TutorialVideoScreen } from '../screens/Tutorials/TutorialVideoScreen';
-import { PALETTES, useTheme } from '../theme';
+import { PALETTES, TYPE, useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
 import { Stage } from './Stage';
@@ -60,6 +60,7 @@ export function Screens(): ReactElement {
           title: '',
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
+          headerTitleStyle: { fontWeight: TYPE.title.fontWeight },
           headerStyle: { backgroundColor: colors.screen },
           contentStyle: { paddingLeft: left, paddingRight: right }
         }}>

@@ -34,7 +34,7 @@ export function TabHeader({ title }: { title: string }): ReactElement {
           styles.balance,
           { backgroundColor: colors.card, borderColor: colors.border }
         ]}>
-        <Icon name='coin' size={16} tone='coin' isFilled />
+        <Icon name='coin' size={18} tone='coin' isFilled />
         <Text variant='figure' tone='coin' maxFontSizeMultiplier={1.2}>
           {coins}
         </Text>

@@ -30,9 +30,10 @@ function Count({ run }: { run: Run }): ReactNode {
 }
 
 function Panel({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
   return (
-    <ScrollView style={styles.panel}>
-      <Card>{children}</Card>
+    <ScrollView style={[styles.panel, { backgroundColor: colors.screen }]}>
+      <Card style={styles.card}>{children}</Card>
     </ScrollView>
   );
 }
@@ -97,6 +98,7 @@ export function RunPrompt(props: { run: Run; intro: string }): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 0 },
+  card: { gap: SPACE.md, marginBottom: SPACE.sm },
   half: { flex: 1 },
   count: {
     alignSelf: 'center',

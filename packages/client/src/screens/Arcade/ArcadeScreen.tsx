@@ -42,6 +42,9 @@ export function ArcadeScreen(): ReactElement {
         {t('arcade.about', { coins: LEVELS[0].rewardCoinsPerStar })}
       </Text>
       <StarterOffer />
+      {LEVELS.map((level) => (
+        <LevelCard key={level.id} level={level} />
+      ))}
       <Button
         testID='open-latency'
         kind='secondary'
@@ -50,9 +53,6 @@ export function ArcadeScreen(): ReactElement {
         label={t('arcade.latency.open', { offsetMs })}
         onPress={() => navigation.navigate('Latency')}
       />
-      {LEVELS.map((level) => (
-        <LevelCard key={level.id} level={level} />
-      ))}
     </Page>
   );
 }

@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { type ArcadeLevel, isLevelOpen, levelAfter, type Score } from 'logic';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ARCADE_PACK_ID } from 'shared';
 
-import { Banner, Button, Card, Icon, Row, Text } from '../../components';
+import { Banner, Button, Icon, Row, Text } from '../../components';
 import { RunResult } from '../../components/Run';
 import { useWallet } from '../../data/wallet';
 import type { ScreenProps } from '../../navigation/routes';
+import { SPACE } from '../../theme';
 import type { Reward } from './useReward';
 
 type Navigation = ScreenProps<'Level'>['navigation'];
@@ -45,7 +46,7 @@ function Earnings({ score, reward, onClaim }: LevelResultProps): ReactNode {
     );
   }
   return (
-    <Card>
+    <View style={styles.earnings}>
       <Row testID='level-coins' style={styles.centered}>
         {reward.coins > 0 && <Icon name='coin' tone='coin' isFilled />}
         <Text
@@ -60,15 +61,15 @@ function Earnings({ score, reward, onClaim }: LevelResultProps): ReactNode {
       {reward.hasWonPrize && (
         <Button
           testID='level-prize'
-          kind='link'
-          isCompact
+          kind='secondary'
+          icon='star'
           label={t('arcade.result.prize')}
           onPress={() =>
             navigation.navigate('PackDetail', { packId: ARCADE_PACK_ID })
           }
         />
       )}
-    </Card>
+    </View>
   );
 }
 
@@ -116,6 +117,7 @@ export function LevelResult(props: LevelResultProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  earnings: { gap: SPACE.md, paddingBottom: SPACE.md },
   centered: { justifyContent: 'center' },
   half: { flex: 1 }
 });

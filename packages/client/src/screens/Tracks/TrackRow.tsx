@@ -18,11 +18,27 @@ import {
   Tappable,
   Text
 } from '../../components';
+import { Cover } from '../../components/Cover';
+import { useInstalledPacks } from '../../data/packs';
 import { useRecording, useSaveState } from '../../data/takes';
 import { useShareState } from '../../state/sharing';
-import { SPACE } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { describeTake } from '../Review/describeTake';
 import { askToDelete } from '../Review/takeActions';
+
+const COVER_SIZE = 56;
+
+/** A track outlives its pack. */
+function Picture({ packId }: Recording): ReactElement {
+  const pack = useInstalledPacks()?.get(packId)?.pack;
+  return pack ? (
+    <Cover pack={pack} style={styles.picture} />
+  ) : (
+    <View style={styles.picture}>
+      <Icon name='tracks' tone='muted' />
+    </View>
+  );
+}
 
 function Status(recording: Recording): ReactElement {
   const { t } = useTranslation();
@@ -78,19 +94,24 @@ export const TrackRow = memo(function TrackRow({
         <Tappable
           testID={`track-${id}`}
           onPress={handleOpen}
-          style={styles.words}>
-          <Row>
-            <Fill>
-              <Text variant='title' numberOfLines={2}>
-                {recording.name}
+          style={styles.open}>
+          <Picture {...recording} />
+          <Fill style={styles.words}>
+            <Row>
+              <Fill>
+                <Text variant='title' numberOfLines={2}>
+                  {recording.name}
+                </Text>
+              </Fill>
+              <Text variant='figure'>
+                {formatDuration(recording.durationMs)}
               </Text>
-            </Fill>
-            <Text variant='figure'>{formatDuration(recording.durationMs)}</Text>
-          </Row>
-          <Text variant='secondary' tone='muted'>
-            {describeTake(recording)}
-          </Text>
-          <Status {...recording} />
+            </Row>
+            <Text variant='secondary' tone='muted'>
+              {describeTake(recording)}
+            </Text>
+            <Status {...recording} />
+          </Fill>
         </Tappable>
         <IconButton
           testID={`delete-track-${id}`}
@@ -108,7 +129,22 @@ export const TrackRow = memo(function TrackRow({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
-  words: { flex: 1, gap: SPACE.xs, padding: SPACE.lg, paddingRight: SPACE.xs },
-  remove: { paddingHorizontal: SPACE.lg },
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    paddingRight: 0
+  },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: COVER_SIZE,
+    height: COVER_SIZE,
+    borderRadius: RADIUS.small
+  },
+  words: { gap: SPACE.xs },
+  remove: { paddingHorizontal: SPACE.md },
   behind: { justifyContent: 'center', paddingHorizontal: SPACE.xxl }
 });
