@@ -102,8 +102,11 @@ export const files: Files = {
     return entries;
   },
   async unzip(path, folder) {
-    for (const [name, bytes] of Object.entries(unzipSync(await read(path)))) {
-      await writeBlob(`${folder}/${name}`, blobOf(bytes));
-    }
+    const entries = Object.entries(unzipSync(await read(path)));
+    await Promise.all(
+      entries.map(([name, bytes]) =>
+        writeBlob(`${folder}/${name}`, blobOf(bytes))
+      )
+    );
   }
 };

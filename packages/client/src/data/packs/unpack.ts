@@ -1,4 +1,5 @@
 /** Unpacks a downloaded archive, and proves that every pad of it will play. */
+import pLimit from 'p-limit';
 import {
   type Manifest,
   MANIFEST_FILE,
@@ -14,6 +15,8 @@ import { type ArchiveEntry, files } from '../files';
 import { DownloadFault } from './DownloadFault';
 
 const MAX_ENTRIES = 1000;
+/** Decoding runs on other threads, and each sample is held whole meanwhile. */
+const DECODED_AT_ONCE = 4;
 const BARE_FILE_NAME = /^[\w-]+\.\w+$/;
 
 const laterFormatSchema = z.object({
@@ -51,6 +54,26 @@ function parseManifest(text: string, pack: Pack): Manifest {
   return manifest;
 }
 
+async function checkSamples(
+  folder: string,
+  samples: Manifest['samples'],
+  signal: AbortSignal
+): Promise<void> {
+  const limit = pLimit(DECODED_AT_ONCE);
+  const checks = Object.entries(samples).map(([file, { frames, channels }]) =>
+    limit(async () => {
+      if (signal.aborted) return;
+      const { buffer } = await files.read(`${folder}/${file}`);
+      const decoded = await sound.measureSample(buffer);
+      demand(
+        decoded.frames === frames && decoded.channels === channels,
+        `${file} does not decode to its stated length`
+      );
+    })
+  );
+  await Promise.all(checks).finally(limit.clearQueue);
+}
+
 /** Stops early, without an error, once the signal aborts. */
 export async function unpack(
   pack: Pack,
@@ -70,13 +93,5 @@ export async function unpack(
   }
   const text = await files.readText(`${folder}/${MANIFEST_FILE}`);
   const { samples } = parseManifest(text, pack);
-  for (const [file, { frames, channels }] of Object.entries(samples)) {
-    if (signal.aborted) return;
-    const { buffer } = await files.read(`${folder}/${file}`);
-    const decoded = await sound.measureSample(buffer);
-    demand(
-      decoded.frames === frames && decoded.channels === channels,
-      `${file} does not decode to its stated length`
-    );
-  }
+  await checkSamples(folder, samples, signal);
 }
