@@ -65,7 +65,7 @@ function Earnings({ score, reward, onClaim }: LevelResultProps): ReactNode {
           icon='star'
           label={t('arcade.result.prize')}
           onPress={() =>
-            navigation.navigate('PackDetail', { packId: ARCADE_PACK_ID })
+            navigation.replace('PackDetail', { packId: ARCADE_PACK_ID })
           }
         />
       )}
