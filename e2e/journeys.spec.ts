@@ -29,6 +29,16 @@ test('the browser’s Back asks about an unsaved take, and then closes the quest
   await expect(page.getByTestId('take-save')).toBeVisible();
 });
 
+test('after a restart, one tap in Library reopens the last preset', async ({
+  page,
+  onPads: _onPads
+}) => {
+  await page.reload();
+  await page.getByTestId('library-continue').tap();
+  await expect(page.getByTestId('pad-0')).toBeVisible();
+  await expect(page.getByTestId('tap-to-start')).toBeHidden();
+});
+
 test('an empty feed leads to My tracks, and the Store to Arcade', async ({
   page,
   catalogue

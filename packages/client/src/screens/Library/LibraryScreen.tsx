@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { useIsOnline } from '../../lib/connection';
 import { SPACE } from '../../theme';
+import { ContinueBar } from './ContinueBar';
 import { FilterBar } from './FilterBar';
 import { screenLayout, SIDEBAR_WIDTH } from './layout';
 import { PackGrid } from './PackGrid';
@@ -67,6 +68,7 @@ export function LibraryScreen(): ReactElement {
           <Fill style={layout.isSidebar && styles.besideSidebar}>
             <Notice library={library} />
             <PackGrid library={library} width={layout.gridWidth} />
+            {!layout.isSidebar && <ContinueBar />}
           </Fill>
         </>
       )}
