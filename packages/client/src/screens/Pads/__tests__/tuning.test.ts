@@ -71,6 +71,8 @@ it('says so when the disk refuses a change, which still holds for now', () => {
     throw new Error('No space left');
   });
   tuning.keepPad(3, QUIET);
-  expect(showToast).toHaveBeenCalledWith(expect.stringMatching(/not be saved/));
+  expect(showToast).toHaveBeenCalledWith(
+    expect.stringMatching(/couldn’t be saved/)
+  );
   expect(tuning.changedPad(3)).toEqual(QUIET);
 });
