@@ -9,6 +9,12 @@
     <title>Dj Beat Making</title>
     <link rel="icon" href="/icon.svg" />
     <style>
+      /* Android's typeface, for a desktop whose own would be far wider than any phone's. */
+      @font-face {
+        font-family: Roboto;
+        font-weight: 100 900;
+        src: url('@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2');
+      }
       html {
         height: 100%;
         background: #13161c;
