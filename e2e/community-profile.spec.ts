@@ -60,11 +60,25 @@ test('a handle that is invalid or taken is explained, and a good one shows on on
 
   await goBack(page);
   await page.getByTestId('answer-cancel').click();
-  await field.fill(' DJ_Ben ');
+  await field.fill(' @DJ_Ben ');
   await field.press('Enter');
   await expect(page.getByTestId('profile-handle')).toHaveText('@dj_ben');
   await goBack(page);
   await expect(inCard(page, post, 'author')).toHaveText('@dj_ben');
+});
+
+test('a handle that was changed on another device shows on this one', async ({
+  page,
+  catalogue,
+  ben
+}) => {
+  await openFeed(page, catalogue, ben);
+  await ben.patch('/me', { handle: 'big_ben' });
+  await page.reload();
+  await openProfile(page);
+  await expect(page.getByTestId('profile-handle')).toHaveText('@big_ben');
+  await page.getByTestId('profile-edit-handle').click();
+  await expect(page.getByTestId('handle-field')).toHaveValue('big_ben');
 });
 
 test('a camera’s photo becomes an upright avatar, and what is no picture is refused', async ({

@@ -61,8 +61,11 @@ export function changeSession(
   }
 }
 
-/** Takes a new handle or avatar. A late answer about another account is ignored. */
-export function noteAccountChanged(user: User): void {
+/** Takes a new handle or avatar. An answer about another account is ignored. */
+export function noteAccountChanged({ id, handle, avatarUrl }: User): void {
   const current = session.get();
-  if (current?.user.id === user.id) session.set({ ...current, user });
+  if (current?.user.id !== id) return;
+  if (current.user.handle === handle && current.user.avatarUrl === avatarUrl)
+    return;
+  session.set({ ...current, user: { id, handle, avatarUrl } });
 }

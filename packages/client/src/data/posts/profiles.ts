@@ -2,6 +2,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type Profile, profileSchema, type User, userSchema } from 'shared';
 
+import { noteAccountChanged } from '../../auth';
 import { request } from '../../lib/api';
 import { queryClient } from '../../lib/queries';
 import { COMMUNITY_KEY, useViewerId } from './viewer';
@@ -11,8 +12,13 @@ const profileKey = (userId: string) => [COMMUNITY_KEY, 'profile', userId];
 export function useUserProfile(userId: string): UseQueryResult<Profile> {
   return useQuery({
     queryKey: [...profileKey(userId), useViewerId()],
-    queryFn: ({ signal }) =>
-      request(profileSchema, { url: `/users/${userId}`, signal })
+    async queryFn({ signal }) {
+      const url = `/users/${userId}`;
+      const profile = await request(profileSchema, { url, signal });
+      // The player's own may have been edited on another device.
+      noteAccountChanged(profile);
+      return profile;
+    }
   });
 }
 

@@ -13,7 +13,8 @@ import { ButtonRow } from './ButtonRow';
 
 /** Resolves with what is wrong, if anything. */
 async function trySaving(typed: string): Promise<string | undefined> {
-  const handle = handleSchema.safeParse(typed).data;
+  // Handles are shown with an @, so people type one.
+  const handle = handleSchema.safeParse(typed.replace(/^\s*@/, '')).data;
   const limits = { min: MIN_HANDLE_LENGTH, max: MAX_HANDLE_LENGTH };
   if (!handle) return t('community.profile.handleInvalid', limits);
   try {
