@@ -24,9 +24,17 @@ function Shell(): ReactElement {
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <ErrorBoundary>
-        <Screens />
-        <QuestionHost />
-        <ToastHost />
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <I18nextProvider i18n={i18n}>
+              <QueryClientProvider client={queryClient}>
+                <Screens />
+                <QuestionHost />
+                <ToastHost />
+              </QueryClientProvider>
+            </I18nextProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
       </ErrorBoundary>
     </Fill>
   );
@@ -34,16 +42,8 @@ function Shell(): ReactElement {
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
-          <ThemeProvider>
-            <QueryClientProvider client={queryClient}>
-              <Shell />
-            </QueryClientProvider>
-          </ThemeProvider>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider>
+      <Shell />
+    </ThemeProvider>
   );
 }

@@ -1,4 +1,8 @@
-/** Catches what a screen throws, reports it, and offers a way back to Library. */
+/**
+ * Catches what a screen throws, reports it, and offers a way back to Library.
+ * Keep all that sees a player's data inside it: what it misses becomes a native
+ * crash, whose report quotes the error's message.
+ */
 import { Component, type ReactNode } from 'react';
 
 import { EmptyState } from '../components';

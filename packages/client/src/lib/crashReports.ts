@@ -13,10 +13,7 @@ import { redactError } from './redactError';
 type FirebaseApp = typeof import('@react-native-firebase/app');
 type Crashlytics = typeof import('@react-native-firebase/crashlytics');
 
-/** React Native ships no types for these two. */
-interface ExceptionsManager {
-  handleException(error: unknown, isFatal: boolean): void;
-}
+/** React Native ships no type for this. */
 declare const HermesInternal: {
   enablePromiseRejectionTracker(options: {
     allRejections: boolean;
@@ -31,20 +28,6 @@ function hasFirebase(): boolean {
     TurboModuleRegistry.get('NativeRNFBTurboApp') !== null &&
     (require('@react-native-firebase/app') as FirebaseApp).getApps().length > 0
   );
-}
-
-/**
- * React hands an error that no boundary caught straight to this manager, past
- * the global handler, and the native crash that follows quotes its message.
- */
-function redactReactErrors(): void {
-  const { default: manager } =
-    require('react-native/Libraries/Core/ExceptionsManager') as {
-      default: ExceptionsManager;
-    };
-  const handle = manager.handleException.bind(manager);
-  manager.handleException = (error, isFatal) =>
-    handle(redactError(error), isFatal);
 }
 
 /** Call once, before the app's other modules load. */
@@ -62,7 +45,6 @@ export function startCrashReports(): void {
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) =>
     isFatal ? crash(redactError(error), true) : reportError(error)
   );
-  redactReactErrors();
 
   // Crashlytics watches only the promise polyfill, which Hermes does not use.
   HermesInternal.enablePromiseRejectionTracker({
