@@ -47,7 +47,7 @@ export const PackCard = memo(function PackCard({
               tone='muted'
               numberOfLines={1}
               style={styles.genre}>
-              {genre}
+              {t(`library.shortGenres.${pack.genre}`, genre)}
             </Text>
             <Text variant='secondary' tone='muted' style={styles.tempo}>
               {isStacked ? tempo : ` · ${tempo}`}

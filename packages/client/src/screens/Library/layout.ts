@@ -36,7 +36,7 @@ const COVER_ASPECT = 0.92;
 /** Of a line of a card's text, at the usual text size. */
 const LINE_HEIGHT = 19;
 /** A narrower card gives genre and tempo a line each. */
-const MIN_ONE_LINE_WIDTH = 150;
+const MIN_ONE_LINE_WIDTH = 172;
 const MAX_FONT_SCALE = 2;
 /** From this text size a phone shows one card a row, so names stay whole. */
 const LARGE_FONT_SCALE = 1.5;
