@@ -22,6 +22,7 @@ import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { TutorialVideoScreen } from '../screens/Tutorials/TutorialVideoScreen';
 import { PALETTES, TYPE, useTheme } from '../theme';
+import { BACK_BUTTON } from './backButton';
 import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
 import { Stage } from './Stage';
@@ -59,7 +60,7 @@ export function Screens(): ReactElement {
         screenOptions={{
           title: '',
           headerShadowVisible: false,
-          headerBackButtonDisplayMode: 'minimal',
+          ...BACK_BUTTON,
           headerTitleStyle: { fontWeight: TYPE.title.fontWeight },
           headerStyle: { backgroundColor: colors.screen },
           contentStyle: { paddingLeft: left, paddingRight: right }

@@ -1,5 +1,4 @@
 /** The body of every screen that plays a preset: all its states but the playing one. */
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,9 +6,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { type Instrument, sound } from '../../audio';
 import { SPACE, useTheme } from '../../theme';
+import { BackButton } from '../BackButton';
 import { Loading } from '../EmptyState';
 import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { PresetFault } from './PresetFault';
@@ -21,20 +20,6 @@ export interface OpenPresetProps {
   /** The effects to open with; neutral without it. */
   effectsOf?: EffectsOf;
   children: (instrument: Instrument) => ReactNode;
-}
-
-function Back(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <IconButton
-      icon='back'
-      tone='text'
-      label={t('common.back')}
-      onPress={() => navigation.goBack()}
-      style={styles.back}
-    />
-  );
 }
 
 /** A browser starts sound only once a finger has lifted, so this is a press. */
@@ -56,7 +41,7 @@ function TapToStart({ instrument }: { instrument: Instrument }): ReactNode {
         <Icon name='play' size={56} isFilled />
         <Text variant='heading'>{t('pads.open.tapToStart')}</Text>
       </Tappable>
-      <Back />
+      <BackButton style={styles.back} />
     </SafeAreaView>
   );
 }
@@ -78,8 +63,8 @@ export function OpenPreset({
     );
   }
   return (
-    <SafeAreaView style={styles.waiting}>
-      <Back />
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.waiting}>
+      <BackButton style={styles.back} />
       {opening.kind === 'loading' ? (
         <Loading />
       ) : (

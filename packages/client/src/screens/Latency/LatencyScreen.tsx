@@ -5,16 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button, Fill, IconButton, Page, Row, Text } from '../../components';
+import { Button, Fill, Page, Row, Text } from '../../components';
+import { BackButton } from '../../components/BackButton';
 import { StageButton } from '../../components/StageButton';
 import { latencyOffsetMs } from '../../data/latency';
-import type { ScreenProps } from '../../navigation/routes';
 import { SPACE } from '../../theme';
 import { useTapAlong } from './useTapAlong';
 
-export function LatencyScreen({
-  navigation
-}: ScreenProps<'Latency'>): ReactElement {
+export function LatencyScreen(): ReactElement {
   const { t } = useTranslation();
   const { phase, tapCount, start, tap, stop, reset } = useTapAlong();
   const offsetMs = latencyOffsetMs.useValue();
@@ -23,12 +21,7 @@ export function LatencyScreen({
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <Row style={styles.bar}>
-        <IconButton
-          icon='back'
-          tone='text'
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
+        <BackButton />
         <Fill>
           <Text role='heading' variant='title'>
             {t('arcade.latency.title')}
