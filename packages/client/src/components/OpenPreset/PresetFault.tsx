@@ -2,8 +2,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { downloadPack, useDownload, usePack } from '../../data/packs';
+import { usePack } from '../../data/packs';
+import { OfflineBanner } from '../Banner';
+import { DownloadButton } from '../DownloadButton';
 import { EmptyState } from '../EmptyState';
+import { Page } from '../Page';
 import type { Fault } from './useOpenPreset';
 
 export interface PresetFaultProps {
@@ -19,7 +22,6 @@ export function PresetFault({
 }: PresetFaultProps): ReactElement {
   const { t } = useTranslation();
   const { pack, installed } = usePack(packId);
-  const download = useDownload(packId);
   const [faultyCopy] = useState(installed);
 
   useEffect(() => {
@@ -38,27 +40,21 @@ export function PresetFault({
     );
   }
   const isDamaged = fault.kind === 'damaged';
+  const missing = pack
+    ? t('pads.open.missingNamed', { name: pack.name })
+    : t('pads.open.missing');
   return (
-    <EmptyState
-      icon={isDamaged ? 'alert' : 'download'}
-      title={
-        isDamaged
-          ? t('pads.open.damaged', { name: fault.padName })
-          : t('pads.open.missing')
-      }
-      hint={t(isDamaged ? 'pads.open.damagedHint' : 'pads.open.missingHint')}
-      action={
-        pack
-          ? {
-              testID: 'preset-download',
-              label: t(
-                installed ? 'pads.open.downloadAgain' : 'pads.open.download'
-              ),
-              isBusy: download !== undefined,
-              onPress: () => void downloadPack(pack)
-            }
-          : retry
-      }
-    />
+    <Page>
+      <EmptyState
+        icon={isDamaged ? 'alert' : 'download'}
+        title={
+          isDamaged ? t('pads.open.damaged', { name: fault.padName }) : missing
+        }
+        hint={t(isDamaged ? 'pads.open.damagedHint' : 'pads.open.missingHint')}
+        action={pack ? undefined : retry}
+      />
+      <OfflineBanner message={t('library.download.offline')} />
+      {pack && <DownloadButton testID='preset-download' pack={pack} />}
+    </Page>
   );
 }

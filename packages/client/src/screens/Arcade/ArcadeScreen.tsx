@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { STARTER_PACK_ID } from 'shared';
 
 import { Button, Card, OfflineBanner, Page, Text } from '../../components';
+import { DownloadButton } from '../../components/DownloadButton';
 import { latencyOffsetMs } from '../../data/latency';
 import { useCatalogue, usePack } from '../../data/packs';
-import { DownloadButton } from '../PackDetail/DownloadButton';
 import { LevelCard } from './LevelCard';
 
 function StarterOffer(): ReactNode {
@@ -22,7 +22,7 @@ function StarterOffer(): ReactNode {
       <Text variant='secondary' tone='muted'>
         {t('arcade.starter.hint')}
       </Text>
-      <OfflineBanner message={t('arcade.starter.offline')} />
+      <OfflineBanner message={t('library.download.offline')} />
       {pack ? (
         <DownloadButton testID='starter-download' pack={pack} />
       ) : (

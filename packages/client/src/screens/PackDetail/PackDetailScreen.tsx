@@ -16,6 +16,7 @@ import {
   Text
 } from '../../components';
 import { Cover } from '../../components/Cover';
+import { DownloadButton } from '../../components/DownloadButton';
 import { formatSize, type InstalledPack, usePack } from '../../data/packs';
 import { useWallet } from '../../data/wallet';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,7 +24,6 @@ import { RADIUS, READING_WIDTH, SPACE, useTheme } from '../../theme';
 import { Badges, useBadges } from '../Library/Badges';
 import { usePreviewsEndOnLeaving } from '../Library/preview';
 import { PreviewButton } from '../Library/PreviewButton';
-import { DownloadButton } from './DownloadButton';
 import { PresetList } from './PresetList';
 import { UnlockButton } from './UnlockButton';
 import { Upkeep } from './Upkeep';

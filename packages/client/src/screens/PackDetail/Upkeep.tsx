@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Pack } from 'shared';
 
 import { ask, Button, Card, showToast, Text } from '../../components';
+import { DownloadButton } from '../../components/DownloadButton';
 import {
   cancelDownload,
   formatSize,
@@ -13,7 +14,6 @@ import {
   useDownload
 } from '../../data/packs';
 import { describeFailure } from '../../lib/describeFailure';
-import { DownloadButton } from './DownloadButton';
 
 export interface UpkeepProps {
   pack: Pack;

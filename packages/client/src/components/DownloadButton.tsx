@@ -7,14 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Pack } from 'shared';
 
-import { Button, Fill, ProgressBar, Row, Text } from '../../components';
 import {
   cancelDownload,
   downloadPack,
   formatSize,
   useDownload
-} from '../../data/packs';
-import { useIsOnline } from '../../lib/connection';
+} from '../data/packs';
+import { useIsOnline } from '../lib/connection';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+import { Fill, Row } from './Row';
+import { Text } from './Text';
 
 export interface DownloadButtonProps {
   pack: Pack;
