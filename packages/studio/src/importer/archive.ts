@@ -1,6 +1,8 @@
 /** Makes the archive that phones download. The same folder gives the same bytes. */
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { zipSync } from 'fflate';
+import pLimit from 'p-limit';
 import {
   type Manifest,
   MANIFEST_FILE,
@@ -68,17 +70,26 @@ export async function buildArchive(
   const firstUses = distinctUses(usesOf(pack.presets[0]!));
   const names = new Map<string, string>();
   const firstPresetClips = new Map<string, Clip>();
+  const inTurn = pLimit(availableParallelism());
+  let done = 0;
+  const converting = [...uses].map(([key, use]) => {
+    const name = archiveName(use.file, [...names.values()]);
+    names.set(key, name);
+    return inTurn(async () => {
+      const { clip, loop } = await convertSample(use, findings);
+      const flac = await encodeFlac(clip);
+      const channels = clip.channels.length;
+      const info = { frames: frameCount(clip), channels, beats: loop?.beats };
+      if (firstUses.has(key)) firstPresetClips.set(name, clip);
+      findings.options.onProgress?.('Converting', ++done, uses.size);
+      return { name, flac, info };
+    });
+  });
   const files: Record<string, Uint8Array> = {};
   const samples: Record<string, object> = {};
-  for (const [key, use] of uses) {
-    const name = archiveName(use.file, [...names.values()]);
-    const { clip, loop } = await convertSample(use, findings);
-    names.set(key, name);
-    files[name] = await encodeFlac(clip);
-    const channels = clip.channels.length;
-    samples[name] = { frames: frameCount(clip), channels, beats: loop?.beats };
-    if (firstUses.has(key)) firstPresetClips.set(name, clip);
-    findings.options.onProgress?.('Converting', names.size, uses.size);
+  for (const { name, flac, info } of await Promise.all(converting)) {
+    files[name] = flac;
+    samples[name] = info;
   }
   const manifest = manifestSchema.parse({
     formatVersion: MANIFEST_VERSION,

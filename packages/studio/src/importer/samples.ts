@@ -1,5 +1,5 @@
 /**
- * A pack's sounds, one at a time so that memory stays small. All are checked
+ * A pack's sounds, few at a time so that memory stays small. All are checked
  * before any is converted, which makes a refusal quick.
  */
 import { framesPerBeat } from 'logic';

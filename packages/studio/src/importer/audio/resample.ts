@@ -1,14 +1,24 @@
 /** Converts to 48 kHz with libsamplerate's band-limited sinc, with no delay. */
-import {
-  ConverterType,
-  create as createConverter
-} from '@alexanderolsen/libsamplerate-js';
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
 import { SAMPLE_RATE_HZ } from 'shared';
 
-import { type Clip, frameCount, mapChannels } from './clip';
+import { type Clip, frameCount } from './clip';
+import type { Channel } from './resampleWorker';
 
 /** More than the filter reaches, at any pair of rates. */
 const MARGIN_FRAMES = 1024;
+
+let pool: Piscina<Channel, Float32Array> | undefined;
+
+/** The filter is most of an import's time. Idle threads keep no process alive. */
+const threads = (): Piscina<Channel, Float32Array> =>
+  (pool ??= new Piscina({
+    filename: require.resolve('./resampleWorker'),
+    execArgv: ['--require', require.resolve('tsx/cjs')],
+    minThreads: availableParallelism(),
+    maxThreads: availableParallelism()
+  }));
 
 const greatestDivisor = (a: number, b: number): number =>
   b === 0 ? a : greatestDivisor(b, a % b);
@@ -34,31 +44,17 @@ function withMargins(
   return padded;
 }
 
-/** The medium filter is three times as fast, and going down it dulls nothing audible. */
-function filterFor(
-  rateHz: number
-): (typeof ConverterType)[keyof typeof ConverterType] {
-  return rateHz > SAMPLE_RATE_HZ
-    ? ConverterType.SRC_SINC_MEDIUM_QUALITY
-    : ConverterType.SRC_SINC_BEST_QUALITY;
-}
-
 export async function resample(clip: Clip, isLoop: boolean): Promise<Clip> {
   const { rateHz } = clip;
   if (rateHz === SAMPLE_RATE_HZ) return clip;
-  const converter = await createConverter(1, rateHz, SAMPLE_RATE_HZ, {
-    converterType: filterFor(rateHz)
-  });
   // The margin is a whole number of frames at both rates, so it comes off exactly.
   const period = rateHz / greatestDivisor(rateHz, SAMPLE_RATE_HZ);
   const margin = period * Math.ceil(MARGIN_FRAMES / period);
   const start = (margin * SAMPLE_RATE_HZ) / rateHz;
-  const { channels } = mapChannels(clip, (samples) => {
-    // Setting a property clears what the last channel left in the filter.
-    converter.nChannels = 1;
-    const converted = converter.simple(withMargins(samples, margin, isLoop));
+  const channels = clip.channels.map(async (channel) => {
+    const samples = withMargins(channel, margin, isLoop);
+    const converted = await threads().run({ rateHz, samples });
     return converted.slice(start, start + framesAt48k(clip));
   });
-  converter.destroy();
-  return { rateHz: SAMPLE_RATE_HZ, channels };
+  return { rateHz: SAMPLE_RATE_HZ, channels: await Promise.all(channels) };
 }
