@@ -203,6 +203,21 @@ test('a video replaces the cover while it plays, and gives it back at its end', 
   await expect(cover).toHaveCount(1);
 });
 
+test('a post can be paused before it has loaded', async ({
+  page,
+  catalogue,
+  ana
+}) => {
+  const post = await ana.publish('Friday set');
+  await page.route('**/media/posts/*', () => {});
+  await openFeed(page, catalogue);
+  for (const paused of [false, true, false]) {
+    await inCard(page, post, 'play').tap();
+    await expect(player(page)).toHaveJSProperty('paused', paused);
+  }
+  expect(await page.pageErrors()).toEqual([]);
+});
+
 test('a post whose file is gone says that it cannot be played', async ({
   page,
   catalogue,

@@ -10,6 +10,12 @@ for (const change of ['online', 'offline']) {
   window.addEventListener(change, () => void NetInfo.refresh());
 }
 
+// react-native-video drops the promise of play(), which a pause before the start rejects.
+window.addEventListener('unhandledrejection', (event) => {
+  if (/^AbortError.*play\(\)/.test(String(event.reason)))
+    event.preventDefault();
+});
+
 followBrowserBack();
 
 AppRegistry.registerComponent('App', () => App);
