@@ -13,6 +13,8 @@ async function swipe(page, fromX, toX) {
   for (let step = 1; step <= 6; step++) {
     await touch('touchMove', fromX + ((toX - fromX) * step) / 6);
   }
+  // The finger rests before it lifts: Chromium's momentum can carry past a card when frames are late.
+  await page.waitForTimeout(200);
   await touch('touchEnd');
 }
 
