@@ -33,7 +33,8 @@ function runWorker(job: JoinJob): Promise<Joined> {
   const worker = fork(join(__dirname, 'joinWorker.ts'), [JSON.stringify(job)], {
     // So that tsx is found wherever the server was started.
     cwd: __dirname,
-    execArgv: ['--require', 'tsx/cjs'],
+    // Left to itself, V8 lets a long take's spent buffers pile up.
+    execArgv: ['--require', 'tsx/cjs', '--optimize-for-size'],
     timeout: TIME_LIMIT_MS,
     killSignal: 'SIGKILL'
   });

@@ -46,6 +46,25 @@ onOneDatabase(({ start }) => {
     expect(likenessDb(take.samples, post.samples)).toBeGreaterThan(25);
   });
 
+  // The first length fills one slice exactly, and the second leaves one packet for a third.
+  it.each([699, 1400])(
+    'leaves no seam in a take of %i packets, which is encoded in slices',
+    async (packets) => {
+      const long = made(
+        `-f lavfi -i aevalsrc='sin(2*PI*220*t)*(0.2+0.6*exp(-60*mod(t,0.13)))':s=48000 -af atrim=end_sample=${packets * 1024} -ac 2 take.wav`
+      );
+      const wanted = played(long).samples;
+      const { samples } = await publish({ audio: long });
+      expect(samples.length).toBe(wanted.length);
+      const packetAt = (sound, place) =>
+        sound.subarray(place * 2048, (place + 1) * 2048);
+      const likenesses = Array.from({ length: packets }, (_, place) =>
+        likenessDb(packetAt(wanted, place), packetAt(samples, place))
+      );
+      expect(Math.min(...likenesses)).toBeGreaterThan(20);
+    }
+  );
+
   it('puts the index first, so that playing starts before the download ends', async () => {
     const { file } = await publish({ video: h264(1) });
     expect(file.indexOf('moov')).toBeLessThan(file.indexOf('mdat'));

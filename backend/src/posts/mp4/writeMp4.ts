@@ -2,18 +2,16 @@
  * Writes one MP4 from a take's WAV and its silent video. The sound is encoded
  * to AAC; the video's packets are copied. Both stream from disk to disk.
  */
-import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import {
-  AudioSampleSink,
-  AudioSampleSource,
+  EncodedAudioPacketSource,
   EncodedVideoPacketSource,
   FilePathTarget,
   Mp4OutputFormat,
   Output
 } from 'mediabunny';
-import { SAMPLE_RATE_HZ } from 'shared';
 
 import type { Joined, JoinJob } from '../join';
+import { countAacPackets, encodeAac } from './aac';
 import {
   openPicture,
   openSound,
@@ -22,29 +20,21 @@ import {
   type Sound
 } from './inputs';
 
-const AAC_BITS_PER_SECOND = 192_000;
-const AAC_PACKET_FRAMES = 1024;
-
 /** Writes a track as far as a time in the take, so that the two can be interleaved. */
 type WriteUntil = (seconds: number) => Promise<void>;
 
-function addSound(output: Output, { track, seconds }: Sound): WriteUntil {
-  const source = new AudioSampleSource({
-    codec: 'aac',
-    bitrate: AAC_BITS_PER_SECOND
-  });
-  // The encoder adds a packet at each end.
-  const packets = Math.ceil((seconds * SAMPLE_RATE_HZ) / AAC_PACKET_FRAMES);
-  output.addAudioTrack(source, { maximumPacketCount: packets + 2 });
-  const samples = new AudioSampleSink(track).samples();
+function addSound(output: Output, sound: Sound): WriteUntil {
+  const source = new EncodedAudioPacketSource('aac');
+  output.addAudioTrack(source, { maximumPacketCount: countAacPackets(sound) });
+  const packets = encodeAac(sound);
   let writtenSeconds = 0;
   return async (untilSeconds) => {
     while (writtenSeconds <= untilSeconds) {
-      const { value: sample } = await samples.next();
-      if (!sample) return;
-      writtenSeconds = sample.timestamp + sample.duration;
-      await source.add(sample);
-      sample.close();
+      const { value } = await packets.next();
+      if (!value) return;
+      const [packet, decoding] = value;
+      writtenSeconds = packet.timestamp + packet.duration;
+      await source.add(packet, decoding);
     }
   };
 }
@@ -75,7 +65,6 @@ export async function writeMp4(job: JoinJob): Promise<Joined> {
           sound.seconds
         ).catch(refuseAs('invalid_video'));
 
-  registerAacEncoder();
   const output = new Output({
     // The index goes first, so that playing starts before the download ends.
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
